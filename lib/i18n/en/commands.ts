@@ -1,0 +1,33 @@
+export const commands = {
+  started: 'Started {{job}}.',
+  switched: 'Stopped {{previousJob}} and started {{job}}.',
+  alreadyRunning: '{{job}} is already running.',
+  breakStarted: 'You’re on a break from {{job}}.',
+  alreadyOnBreak: 'You’re already on a break from {{job}}.',
+  resumed: 'Back to work on {{job}}.',
+  stopped: 'Stopped {{job}}. You worked {{duration}}.',
+  confirmSwitch: '{{activeJob}} is running. Stop it and start {{job}}?',
+  stale: 'That shift had already ended, so the button changed nothing.',
+  unanswered: 'A shift was not started, because Hourwick needed to ask you something first.',
+  reportEmpty: 'You haven’t worked yet today.',
+  report: 'You’ve worked {{duration}} today.',
+  reportRunning: 'You’ve worked {{duration}} today, and {{job}} is running.',
+  reportOnBreak: 'You’ve worked {{duration}} today, and you’re on a break from {{job}}.',
+} as const;
+
+export const widget = {
+  noJobs: 'Open app to add a job',
+  idle: 'Not working',
+  working: 'Working',
+  onBreak: 'On break',
+  overLimit: 'Over the limit',
+  limitAt: 'Limit at {{time}}',
+  needsReview: 'Check this shift',
+  expired: 'Read-only',
+  addJob: 'Add a job',
+  seePlans: 'See plans',
+  review: 'Set end time',
+  startJob: 'Start {{job}}',
+  summary: '{{status}}. {{duration}} today.',
+  channel: 'Running shift',
+} as const;
