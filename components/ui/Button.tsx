@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+import { radius, size, space, type ColorName } from '../../lib/theme/tokens';
+import { useColors } from '../../lib/theme/use-colors';
+import type { Icon } from './icons';
+import { getFontStyle } from './Text';
+
+const VARIANTS = {
+  primary: { fill: 'primary', label: 'onPrimary' },
+  secondary: { fill: 'selected', label: 'primary' },
+  destructive: { fill: 'danger', label: 'card' },
+  onHero: { fill: 'onHero', label: 'onHeroButton' },
+  onHeroSecondary: { fill: 'heroFill', label: 'onHero' },
+  link: { fill: null, label: 'link' },
+  dangerLink: { fill: null, label: 'danger' },
+} as const satisfies Record<string, { fill: ColorName | null; label: ColorName }>;
+
+export type ButtonVariant = keyof typeof VARIANTS;
+
+export interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: ButtonVariant;
+  icon?: Icon;
+  isIconFilled?: boolean;
+  isPill?: boolean;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A label stays on one line, so it grows less than body text. */
+const MAX_LABEL_SCALE = 1.3;
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon: ButtonIcon,
+  isIconFilled,
+  isPill,
+  isLoading,
+  isDisabled,
+  style,
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const { fill, label: labelColor } = VARIANTS[variant];
+  const hasIcon = Boolean(ButtonIcon ?? isLoading);
+  return (
+    <PaperButton
+      mode={fill ? 'contained' : 'text'}
+      compact
+      buttonColor={fill ? colors[fill] : undefined}
+      textColor={colors[labelColor]}
+      accessibilityLabel={label}
+      icon={
+        ButtonIcon &&
+        (({ color }) => <ButtonIcon size={18} color={color} fill={isIconFilled ? color : 'none'} />)
+      }
+      loading={isLoading}
+      disabled={isDisabled}
+      onPress={isLoading ? undefined : onPress}
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      style={[{ borderRadius: isPill ? radius.full : radius.control }, style]}
+      contentStyle={{
+        minHeight: fill && !isPill ? size.control : size.touch,
+        paddingHorizontal: isPill ? space.sm : 0,
+      }}
+      labelStyle={[
+        getFontStyle('label'),
+        { flexShrink: 1, marginLeft: space.sm, marginRight: hasIcon ? space.md : space.sm },
+      ]}
+    >
+      {label}
+    </PaperButton>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useFormatter } from '../../hooks/runtime-context';
+import type { Money } from '../../lib/domain/money';
+import { Column } from './Layout';
+import { Text, type TextProps } from './Text';
+
+interface FigureProps {
+  label: string;
+  isOnHero?: boolean;
+  isTrailing?: boolean;
+  children: ReactNode;
+}
+
+/** A label above one or more figures. */
+export function Figure({ label, isOnHero, isTrailing, children }: FigureProps): ReactElement {
+  return (
+    <Column
+      accessible
+      gap="xxs"
+      style={{ flexGrow: 1, flexShrink: 1, alignItems: isTrailing ? 'flex-end' : 'flex-start' }}
+    >
+      <Text
+        variant="eyebrow"
+        color={isOnHero ? 'onHeroMuted' : 'textMuted'}
+        align={isTrailing ? 'right' : undefined}
+      >
+        {label}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+/** One line per currency. Amounts in different currencies are never added. */
+export function EarningsLines({
+  earnings,
+  ...props
+}: TextProps & { earnings: readonly Money[] }): ReactElement {
+  return (
+    <>
+      {useFormatter()
+        .formatTotals(earnings)
+        .map((text) => (
+          <Text key={text} isNumeric {...props}>
+            {text}
+          </Text>
+        ))}
+    </>
+  );
+}
