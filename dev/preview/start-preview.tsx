@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { DevApp } from '../DevApp';
+import { PreviewFrame } from './PreviewFrame';
+import { startPreviewTools } from './preview-tools';
+
+const MIN_WIDTH_FOR_PANEL = 860;
+
+// A wide window shows the app in a phone-sized frame, which loads this entry point again.
+if (window.innerWidth >= MIN_WIDTH_FOR_PANEL && window.parent === window) {
+  registerRootComponent(PreviewFrame);
+} else {
+  const tools = startPreviewTools();
+  window.hourwick = tools;
+  registerRootComponent(() => <DevApp tools={tools} />);
+}
