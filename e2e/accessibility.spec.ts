@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { SCREEN_STATES } from './screen-states';
 import { test } from './support/preview-app';
@@ -12,7 +12,9 @@ for (const [stateName, setUp] of Object.entries(SCREEN_STATES)) {
       const { violations } = await new AxeBuilder({ page }).analyze();
       const findings = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${colorScheme} ${id}: ${html.slice(0, 240)}`));
+        .flatMap(({ id, nodes }) =>
+          nodes.map(({ html }) => `${colorScheme} ${id}: ${html.slice(0, 240)}`),
+        );
       expect(findings).toEqual([]);
     }
   });

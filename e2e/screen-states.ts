@@ -24,16 +24,38 @@ function chainSetups(...setups: Setup[]): Setup {
 }
 
 const pressControls = (...controls: (string | RegExp)[]) => createSetup(null, ...controls);
-const advanceClock = (minutes: number): Setup => (app) => app.advanceMinutes(minutes);
-const runInPage = (script: () => unknown): Setup => (app) => app.page.evaluate(script);
+const advanceClock =
+  (minutes: number): Setup =>
+  (app) =>
+    app.advanceMinutes(minutes);
+const runInPage =
+  (script: () => unknown): Setup =>
+  (app) =>
+    app.page.evaluate(script);
 const openMixedWork = (...controls: (string | RegExp)[]) => createSetup('mixedWork', ...controls);
-const openNurseJob = (...controls: (string | RegExp)[]) => createSetup('nightNurse', 'Jobs', 'Night ward', 'Pay rules', ...controls);
-const openExtremeValues = (...controls: (string | RegExp)[]) => createSetup('extremeValues', ...controls);
-const openFile = (name: string, content: string) => chainSetups(pressControls('Bring in your hours'), (app) => app.chooseFile(name, content));
+const openNurseJob = (...controls: (string | RegExp)[]) =>
+  createSetup('nightNurse', 'Jobs', 'Night ward', 'Pay rules', ...controls);
+const openExtremeValues = (...controls: (string | RegExp)[]) =>
+  createSetup('extremeValues', ...controls);
+const openFile = (name: string, content: string) =>
+  chainSetups(pressControls('Bring in your hours'), (app) => app.chooseFile(name, content));
 
-const startWorking = chainSetups(openMixedWork('Start Cafe'), advanceClock(120), pressControls('Break'), advanceClock(30), pressControls('Resume'), advanceClock(72));
+const startWorking = chainSetups(
+  openMixedWork('Start Cafe'),
+  advanceClock(120),
+  pressControls('Break'),
+  advanceClock(30),
+  pressControls('Resume'),
+  advanceClock(72),
+);
 const endTrial = runInPage(() => window.hourwick.setTrialAge(31));
-const openPaywall = (prepareStore: () => unknown, ...controls: string[]) => chainSetups(openMixedWork(), endTrial, runInPage(prepareStore), pressControls('See plans', ...controls));
+const openPaywall = (prepareStore: () => unknown, ...controls: string[]) =>
+  chainSetups(
+    openMixedWork(),
+    endTrial,
+    runInPage(prepareStore),
+    pressControls('See plans', ...controls),
+  );
 const failReads = runInPage(() => window.hourwick.setStorageMode('failingReads'));
 const slowReads = runInPage(() => window.hourwick.setStorageMode('slow'));
 
@@ -42,17 +64,35 @@ export const SCREEN_STATES: Record<string, Setup> = {
   'today-empty': pressControls(),
   'today-idle': openMixedWork(),
   'today-running': startWorking,
-  'today-over-limit': chainSetups(startWorking, advanceClock(180), pressControls('Break'), advanceClock(8)),
+  'today-over-limit': chainSetups(
+    startWorking,
+    advanceClock(180),
+    pressControls('Break'),
+    advanceClock(8),
+  ),
   'today-stopped': chainSetups(startWorking, pressControls('Stop')),
   'today-switch': chainSetups(startWorking, pressControls('Start Tutoring')),
   'today-change-start': chainSetups(startWorking, pressControls('Change start time')),
   'today-finish': chainSetups(startWorking, advanceClock(18 * 60), pressControls('Stop')),
   'today-clock-moved-back': chainSetups(openMixedWork('Start Cafe'), advanceClock(-30)),
-  'today-trial-ending': chainSetups(openMixedWork(), runInPage(() => window.hourwick.setTrialAge(27))),
+  'today-trial-ending': chainSetups(
+    openMixedWork(),
+    runInPage(() => window.hourwick.setTrialAge(27)),
+  ),
   'today-read-only': chainSetups(openMixedWork(), endTrial),
-  'today-late-command': chainSetups(startWorking, runInPage(() => window.hourwick.sendCommand('widget', 'stop::', 300_000))),
-  'today-save-failed': chainSetups(openMixedWork(), runInPage(() => window.hourwick.setStorageMode('failingWrites')), pressControls('Start Cafe')),
-  'today-which-job': chainSetups(openMixedWork(), runInPage(() => window.hourwick.sendCommand('shortcut', 'start::unknown'))),
+  'today-late-command': chainSetups(
+    startWorking,
+    runInPage(() => window.hourwick.sendCommand('widget', 'stop::', 300_000)),
+  ),
+  'today-save-failed': chainSetups(
+    openMixedWork(),
+    runInPage(() => window.hourwick.setStorageMode('failingWrites')),
+    pressControls('Start Cafe'),
+  ),
+  'today-which-job': chainSetups(
+    openMixedWork(),
+    runInPage(() => window.hourwick.sendCommand('shortcut', 'start::unknown')),
+  ),
   'today-extreme': chainSetups(openExtremeValues(/^Start .* 01/), advanceClock(700)),
   'today-extreme-idle': openExtremeValues(),
 
@@ -60,11 +100,20 @@ export const SCREEN_STATES: Record<string, Setup> = {
   jobs: chainSetups(startWorking, pressControls('Jobs', 'Archived')),
   'jobs-extreme': openExtremeValues('Jobs'),
   'job-editor': openMixedWork('Jobs', 'Cafe'),
-  'job-editor-errors': chainSetups(pressControls('Add your first job'), (app) => app.type('Hourly rate', '12.345'), (app) => app.type('Daily limit', '0'), pressControls('Save')),
+  'job-editor-errors': chainSetups(
+    pressControls('Add your first job'),
+    (app) => app.type('Hourly rate', '12.345'),
+    (app) => app.type('Daily limit', '0'),
+    pressControls('Save'),
+  ),
   'job-editor-currency': openMixedWork('Jobs', 'Cafe', 'Currency'),
   'job-editor-delete': openMixedWork('Jobs', 'Cafe', 'Delete'),
   'job-editor-extreme': openExtremeValues('Jobs', /No 01/),
-  'job-reprice': chainSetups(openMixedWork('Jobs', 'Cafe'), (app) => app.type('Hourly rate', '22'), pressControls('Save', 'Apply to earlier shifts')),
+  'job-reprice': chainSetups(
+    openMixedWork('Jobs', 'Cafe'),
+    (app) => app.type('Hourly rate', '22'),
+    pressControls('Save', 'Apply to earlier shifts'),
+  ),
   'pay-rules-off': openMixedWork('Jobs', 'Cafe', 'Pay rules'),
   'pay-rules': openNurseJob(),
   'pay-rule-overtime': openNurseJob('Overtime'),
@@ -78,14 +127,31 @@ export const SCREEN_STATES: Record<string, Setup> = {
   'history-error': chainSetups(openMixedWork(), failReads, pressControls('History')),
   history: chainSetups(startWorking, pressControls('History')),
   'history-nights': createSetup('nightNurse', 'History'),
-  'history-calendar': chainSetups(startWorking, pressControls('History', 'Calendar', /^Wednesday,? 13/)),
+  'history-calendar': chainSetups(
+    startWorking,
+    pressControls('History', 'Calendar', /^Wednesday,? 13/),
+  ),
   'history-extreme': openExtremeValues('History'),
   'history-calendar-extreme': openExtremeValues('History', 'Calendar'),
   'shift-editor': openMixedWork('History', 'Calendar', /^Wednesday,? 13/, 'Cafe, '),
   'shift-editor-running': chainSetups(startWorking, pressControls('Cafe is running')),
-  'shift-editor-pay-lines': createSetup('nightNurse', 'History', 'Calendar', /^Sunday,? 10/, 'Night ward, '),
-  'shift-editor-overlap': openMixedWork('History', 'Calendar', /^Wednesday,? 13/, 'Manual shift', 'Save'),
-  'shift-editor-invalid': chainSetups(openMixedWork('History', 'Manual shift'), (app) => app.pick('End time', '23:00')),
+  'shift-editor-pay-lines': createSetup(
+    'nightNurse',
+    'History',
+    'Calendar',
+    /^Sunday,? 10/,
+    'Night ward, ',
+  ),
+  'shift-editor-overlap': openMixedWork(
+    'History',
+    'Calendar',
+    /^Wednesday,? 13/,
+    'Manual shift',
+    'Save',
+  ),
+  'shift-editor-invalid': chainSetups(openMixedWork('History', 'Manual shift'), (app) =>
+    app.pick('End time', '23:00'),
+  ),
   'shift-editor-extreme': openExtremeValues('History', 'Calendar', /^Wednesday,? 13/, /No 07, /),
 
   'reports-empty': pressControls('Reports'),
@@ -93,7 +159,11 @@ export const SCREEN_STATES: Record<string, Setup> = {
   'reports-error': chainSetups(openMixedWork(), failReads, pressControls('Reports')),
   reports: chainSetups(startWorking, pressControls('Reports')),
   'reports-week': openMixedWork('Reports', 'This week', 'Previous period'),
-  'reports-ten-years': chainSetups(createSetup('tenYears', 'Reports', 'Custom'), (app) => app.pick('From', '2017-01-01'), pressControls('Show report')),
+  'reports-ten-years': chainSetups(
+    createSetup('tenYears', 'Reports', 'Custom'),
+    (app) => app.pick('From', '2017-01-01'),
+    pressControls('Show report'),
+  ),
   'reports-pay-period': createSetup('nightNurse', 'Reports', 'Pay period'),
   'reports-custom-range': openMixedWork('Reports', 'Custom'),
   'reports-jobs': openMixedWork('Reports', 'Choose jobs', 'Cafe'),
@@ -104,21 +174,44 @@ export const SCREEN_STATES: Record<string, Setup> = {
   'export-empty': pressControls('Reports', 'Export'),
 
   settings: openMixedWork('Settings'),
-  'settings-notifications-off': chainSetups(runInPage(() => Object.assign(window.hourwick.notifier, { status: 'denied' }) && window.hourwick.runtime.synchronize()), pressControls('Settings')),
+  'settings-notifications-off': chainSetups(
+    runInPage(
+      () =>
+        Object.assign(window.hourwick.notifier, { status: 'denied' }) &&
+        window.hourwick.runtime.synchronize(),
+    ),
+    pressControls('Settings'),
+  ),
   'settings-all-jobs-limit': pressControls('Settings', 'Limit across all jobs'),
   'settings-delete-all': pressControls('Settings', 'Delete all data'),
   privacy: pressControls('Settings', 'Privacy'),
 
   paywall: openPaywall(() => undefined),
   'paywall-loading': openPaywall(() => (window.hourwick.billing.delayMs = 100_000)),
-  'paywall-slow': chainSetups(openPaywall(() => (window.hourwick.billing.delayMs = 100_000)), (app) => app.getControl('Retry').waitFor()),
+  'paywall-slow': chainSetups(
+    openPaywall(() => (window.hourwick.billing.delayMs = 100_000)),
+    (app) => app.getControl('Retry').waitFor(),
+  ),
   'paywall-unreachable': openPaywall(() => window.hourwick.billing.failNext('unreachable')),
   'paywall-refused': openPaywall(() => window.hourwick.billing.failNext('refuse'), 'Continue with'),
-  'paywall-cancelled': openPaywall(() => window.hourwick.billing.failNext('cancel'), 'Continue with'),
-  'paywall-pending': openPaywall(() => window.hourwick.billing.failNext('pending'), 'Continue with'),
+  'paywall-cancelled': openPaywall(
+    () => window.hourwick.billing.failNext('cancel'),
+    'Continue with',
+  ),
+  'paywall-pending': openPaywall(
+    () => window.hourwick.billing.failNext('pending'),
+    'Continue with',
+  ),
   'paywall-nothing-to-restore': openPaywall(() => undefined, 'Restore'),
   'paywall-success': openPaywall(() => undefined, 'Continue with'),
-  'paywall-unconfirmed': chainSetups(openMixedWork(), endTrial, runInPage(() => window.hourwick.billing.setEntitlement('annual')), pressControls('Start Cafe'), advanceClock(8 * 24 * 60), pressControls('See plans')),
+  'paywall-unconfirmed': chainSetups(
+    openMixedWork(),
+    endTrial,
+    runInPage(() => window.hourwick.billing.setEntitlement('annual')),
+    pressControls('Start Cafe'),
+    advanceClock(8 * 24 * 60),
+    pressControls('See plans'),
+  ),
 
   'open-file': pressControls('Bring in your hours'),
   'open-file-refused': openFile('hours.csv', 'Date,Hours\n2025-03-04,2.5'),

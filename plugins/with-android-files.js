@@ -1,6 +1,6 @@
+const { withDangerousMod } = require('expo/config-plugins');
 const { mkdirSync, writeFileSync } = require('node:fs');
 const { dirname, join } = require('node:path');
-const { withDangerousMod } = require('expo/config-plugins');
 
 /** Writes `contentsByPath`, whose keys are relative to android/app/src, during prebuild. */
 module.exports = function withAndroidFiles(config, contentsByPath) {

@@ -7,7 +7,7 @@ import { ShiftList } from '../../components/history/ShiftList';
 import { Button } from '../../components/ui/Button';
 import { EmptyState, IconIllustration } from '../../components/ui/EmptyState';
 import { CalendarDaysIcon, ListIcon, PlusIcon } from '../../components/ui/icons';
-import { Screen, TabHeader } from '../../components/ui/Screen';
+import { Screen, ScrollContent, TabHeader } from '../../components/ui/Screen';
 import { Footnote } from '../../components/ui/Section';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useFormatter, useOverview } from '../../hooks/runtime-context';
@@ -36,18 +36,23 @@ function ListView({
   const { openShift } = useEditors();
   const result = useHistorySegments(jobIds);
   if (result.status !== 'ready') return <PendingSegments result={result} />;
-  const body = jobName ? t('history.emptyForJob', { job: jobName }) : t('history.emptyBody');
-  return (
-    <ShiftList
-      key={jobIds?.join()}
-      segments={result.segments}
-      emptyState={
+  if (result.segments.length === 0) {
+    const body = jobName ? t('history.emptyForJob', { job: jobName }) : t('history.emptyBody');
+    return (
+      <ScrollContent>
         <EmptyState
           illustration={<IconIllustration icon={CalendarDaysIcon} />}
           title={t('history.emptyTitle')}
           body={body}
         />
-      }
+      </ScrollContent>
+    );
+  }
+  return (
+    <ShiftList
+      key={jobIds?.join()}
+      segments={result.segments}
+
       onOpenShift={openShift}
       onEndReached={result.loadMore}
     />

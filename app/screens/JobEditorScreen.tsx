@@ -90,7 +90,7 @@ export function JobEditorScreen({ navigation, route }: ScreenProps<'JobEditor'>)
   const footer = (
     <>
       <FieldError message={hasSubmitted && !details ? t('common.fixFields') : null} />
-      <Button label={t('common.save')} isLoading={isPending} onPress={() => runAndLeave(save)} />
+      <Button label={t('common.save')} isDisabled={isPending} onPress={() => runAndLeave(save)} />
     </>
   );
   return (

@@ -12,7 +12,7 @@ import { formatDurationInWords } from '../../lib/format/duration';
 import { radius, space } from '../../lib/theme/tokens';
 import { createStyles } from '../../lib/theme/use-colors';
 import { Duration } from '../ui/Duration';
-import { Row } from '../ui/Layout';
+import { Row, SplitRow } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
 export function DayHeader({
@@ -40,17 +40,19 @@ export function DayHeader({
           {getDayOfMonth(day)}
         </Text>
       </View>
-      <Row grow style={styles.title}>
-        <Text variant="label">
-          {isToday ? t('common.today') : formatter.formatDay(day, 'weekday')}
-        </Text>
-        {!containsDay(getMonthRange(today), day) && (
-          <Text variant="detail" color="textSecondary">
-            {formatter.formatDay(day, 'monthYearShort')}
+      <SplitRow grow>
+        <Row style={styles.title}>
+          <Text variant="label">
+            {isToday ? t('common.today') : formatter.formatDay(day, 'weekday')}
           </Text>
-        )}
-      </Row>
-      <Duration minutes={workedMin} variant="label" />
+          {!containsDay(getMonthRange(today), day) && (
+            <Text variant="detail" color="textSecondary">
+              {formatter.formatDay(day, 'monthYearShort')}
+            </Text>
+          )}
+        </Row>
+        <Duration minutes={workedMin} variant="label" />
+      </SplitRow>
     </Row>
   );
 }
@@ -67,5 +69,5 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
   },
   todayNumeral: { backgroundColor: colors.primary, borderColor: colors.primary },
-  title: { flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0 },
+  title: { flexShrink: 1, flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0 },
 }));

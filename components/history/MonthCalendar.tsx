@@ -62,7 +62,7 @@ export function MonthCalendar({
           />
           <Text
             role="heading"
-            variant="label"
+            variant="compactLabel"
             color="onHero"
             align="center"
             isNumeric

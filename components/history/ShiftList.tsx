@@ -17,7 +17,7 @@ type ListItem =
 interface ShiftListProps {
   segments: DaySegment[];
   header?: ReactElement;
-  emptyState: ReactElement | null;
+  emptyState?: ReactElement | null;
   onOpenShift(shiftId: string): void;
   onEndReached?(): void;
 }

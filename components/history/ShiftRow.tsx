@@ -53,12 +53,10 @@ export function ShiftRow({ segment, job, timeZone, onPress }: ShiftRowProps): Re
       <Row gap="md" style={{ paddingHorizontal: space.lg, paddingVertical: space.md - 2 }}>
         <ColorBar color={job.colorHex} />
         <Column grow>
-          <Row gap="md" style={{ justifyContent: 'space-between' }}>
-            <Text variant="label" numberOfLines={2}>
-              {job.name}
-            </Text>
+          <SplitRow style={{ rowGap: 0 }}>
+            <Text variant="label">{job.name}</Text>
             <Duration minutes={workedMin} variant="label" />
-          </Row>
+          </SplitRow>
           <SplitRow style={{ alignItems: 'flex-start', rowGap: 0 }}>
             <Text
               variant="caption"

@@ -17,6 +17,7 @@ export function WeekdayChips({ role, selectedWeekdays, onPress }: WeekdayChipsPr
         <Chip
           key={weekday}
           role={role}
+          isNarrow
           label={formatter.formatWeekday(weekday, 'weekdayShort')}
           accessibilityLabel={formatter.formatWeekday(weekday)}
           isSelected={selectedWeekdays.includes(weekday)}

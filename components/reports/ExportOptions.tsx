@@ -29,14 +29,14 @@ export function FormatPicker({
   const { t } = useTranslation();
   const { primary } = useColors();
   return (
-    <Row role="radiogroup" gap="md" style={{ alignItems: 'stretch' }}>
+    <Row role="radiogroup" gap="md" style={{ alignItems: 'stretch', flexWrap: 'wrap' }}>
       {FORMATS.map(({ format, icon: FormatIcon }) => (
         <ChoiceCard
           key={format}
           label={t(`exporting.${format}`)}
           isSelected={format === value}
           onPress={() => onChange(format)}
-          style={{ flex: 1, justifyContent: 'flex-start' }}
+          style={{ flexGrow: 1, flexShrink: 1 }}
         >
           <Column gap="xxs">
             <SplitRow>

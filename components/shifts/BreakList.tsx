@@ -63,7 +63,7 @@ function BreakRow({
   }
 
   return (
-    <Column style={[useRowStyles().controlRow, { paddingLeft: space.md, paddingRight: space.xs }]}>
+    <Column style={[useRowStyles().controlRow, { paddingRight: space.xs }]}>
       <Row gap="xxs">
         <Row grow gap="xs" style={{ flexWrap: 'wrap' }}>
           {renderEdge('startUtc', startUtc, t('shift.breakStart', { position }))}

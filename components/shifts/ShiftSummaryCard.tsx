@@ -9,7 +9,7 @@ import { radius } from '../../lib/theme/tokens';
 import { createStyles } from '../../lib/theme/use-colors';
 import { HeroCard } from '../ui/Card';
 import { Duration } from '../ui/Duration';
-import { Figure } from '../ui/Figure';
+import { EarningsLines, Figure } from '../ui/Figure';
 import { SplitRow } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
@@ -21,8 +21,6 @@ interface ShiftSummaryCardProps {
   now: number;
 }
 
-const UNKNOWN_FIGURE = '–';
-
 export function ShiftSummaryCard({
   shift,
   pay,
@@ -32,8 +30,12 @@ export function ShiftSummaryCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
-  const formatAmount = (amountMinor: number): string =>
-    formatter.formatMoney(amountMinor, shift.currencySnapshot);
+  const currency = shift.currencySnapshot;
+  const unknownFigure = (
+    <Text variant="figure" color="onHero">
+      –
+    </Text>
+  );
   const lengthMs = getDurationMs(getShiftInterval(shift, now));
   return (
     <HeroCard>
@@ -42,19 +44,25 @@ export function ShiftSummaryCard({
           {pay ? (
             <Duration minutes={pay.workedMin} variant="figure" color="onHero" />
           ) : (
-            <Text variant="figure" color="onHero">
-              {UNKNOWN_FIGURE}
-            </Text>
+            unknownFigure
           )}
         </Figure>
         <Figure
-          label={t('shift.atRate', { rate: formatAmount(shift.rateMinorSnapshot) })}
+          label={t('shift.atRate', {
+            rate: formatter.formatMoney(shift.rateMinorSnapshot, currency),
+          })}
           isOnHero
           isTrailing
         >
-          <Text variant="figure" color="onHero" isNumeric adjustsFontSizeToFit numberOfLines={1}>
-            {pay ? formatAmount(getTotalMinor(pay)) : UNKNOWN_FIGURE}
-          </Text>
+          {pay ? (
+            <EarningsLines
+              earnings={[{ currency, amountMinor: getTotalMinor(pay) }]}
+              variant="figure"
+              color="onHero"
+            />
+          ) : (
+            unknownFigure
+          )}
         </Figure>
       </SplitRow>
       <View style={styles.track}>

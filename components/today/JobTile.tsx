@@ -10,7 +10,7 @@ import { useCardStyles } from '../ui/Card';
 import { ColorBar } from '../ui/ColorMarks';
 import { Duration } from '../ui/Duration';
 import { PlayIcon, TimerIcon } from '../ui/icons';
-import { Column, Row } from '../ui/Layout';
+import { Column, Row, SplitRow } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -34,15 +34,16 @@ export function JobTile({ job, todayMin, isActive, onPress }: JobTileProps): Rea
     <Touchable aria-label={label} onPress={onPress} style={useCardStyles().card}>
       <Row gap="md" style={styles.content}>
         <ColorBar color={job.colorHex} />
-        <Column grow>
-          <Text variant="label" numberOfLines={3}>
-            {job.name}
-          </Text>
-          <Text variant="caption" color="textSecondary" isNumeric>
-            {t('common.perHour', { rate })}
-          </Text>
-        </Column>
-        <Duration minutes={todayMin} variant="title" />
+        <SplitRow grow>
+          <Column style={{ flexShrink: 1 }}>
+            {' '}
+            <Text variant="label">{job.name}</Text>
+            <Text variant="caption" color="textSecondary" isNumeric>
+              {t('common.perHour', { rate })}
+            </Text>
+          </Column>
+          <Duration minutes={todayMin} variant="title" />
+        </SplitRow>
         <View style={[styles.control, !isActive && styles.startControl]}>
           {isActive ? (
             <TimerIcon size={size.icon} color={primary} />

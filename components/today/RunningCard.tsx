@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/runtime-context';
+import type { LocalDay } from '../../lib/domain/calendar';
 import { sumSegments, type DaySegment } from '../../lib/domain/day-segments';
 import type { Job } from '../../lib/domain/job';
 import type { LimitStatus } from '../../lib/domain/limits';
@@ -26,7 +27,7 @@ interface RunningCardProps {
   job: Job;
   segments: DaySegment[];
   limits: LimitStatus[];
-  today: number;
+  today: LocalDay;
   timeZone: string;
   onBreak(): void;
   onResume(): void;
@@ -61,25 +62,25 @@ export function RunningCard({
       <SplitRow>
         <Row style={{ flexShrink: 1 }}>
           <ColorDot color={job.colorHex} />
-          <Text variant="title" color="onHero" numberOfLines={2}>
+          <Text variant="title" color="onHero">
             {job.name}
           </Text>
         </Row>
         <StateBadge shift={shift} />
       </SplitRow>
-      <Column style={{ marginBottom: -space.sm }}>
+      <Column style={{ marginBottom: -space.xs }}>
         <LiveTimer shift={shift} />
         <SplitRow>
           <Touchable
             aria-label={`${t('today.changeStart')}, ${since}`}
             onPress={handlers.onChangeStart}
-            style={{ flexShrink: 1 }}
+            style={{ flexGrow: 1, flexBasis: 150 }}
           >
             <Row>
               <Text variant="detail" color="onHeroMuted" isNumeric>
                 {since + breakSuffix}
               </Text>
-              <PencilIcon size={14} color={colors.heroAccent} />
+              <PencilIcon size={14} color={colors.heroAccent} style={{ flexShrink: 0 }} />
             </Row>
           </Touchable>
           <EarningsLines earnings={sumSegments(segments).earnings} variant="title" color="onHero" />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
-import { radius, size, space, type ColorName } from '../../lib/theme/tokens';
+import { radius, size, space, textStyles, type ColorName } from '../../lib/theme/tokens';
 import { useColors } from '../../lib/theme/use-colors';
 import type { Icon } from './icons';
 import { getFontStyle } from './Text';
@@ -29,9 +29,6 @@ export interface ButtonProps {
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
-
-/** A label stays on one line, so it grows less than body text. */
-const MAX_LABEL_SCALE = 1.3;
 
 export function Button({
   label,
@@ -61,14 +58,14 @@ export function Button({
       loading={isLoading}
       disabled={isDisabled}
       onPress={isLoading ? undefined : onPress}
-      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      maxFontSizeMultiplier={textStyles.compactLabel.maxScale}
       style={[{ borderRadius: isPill ? radius.full : radius.control }, style]}
       contentStyle={{
         minHeight: fill && !isPill ? size.control : size.touch,
         paddingHorizontal: isPill ? space.sm : 0,
       }}
       labelStyle={[
-        getFontStyle('label'),
+        getFontStyle('compactLabel'),
         { flexShrink: 1, marginLeft: space.sm, marginRight: hasIcon ? space.md : space.sm },
       ]}
     >

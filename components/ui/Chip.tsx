@@ -13,6 +13,8 @@ interface ChipProps {
   color?: string;
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
+  /** For very short labels, so that more chips share a line. */
+  isNarrow?: boolean;
   onPress(): void;
 }
 
@@ -22,6 +24,7 @@ export function Chip({
   color,
   role = 'radio',
   isSelected,
+  isNarrow,
   onPress,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -33,7 +36,7 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <Row style={[styles.chip, isSelected && styles.selected]}>
+      <Row style={[styles.chip, isNarrow && styles.narrow, isSelected && styles.selected]}>
         {color && <ColorDot color={color} />}
         <Text
           variant="detail"
@@ -78,8 +81,9 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  narrow: { paddingHorizontal: space.xs + 2 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   scroller: { flexGrow: 0, flexShrink: 0 },
   scrollerContent: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm },
-  group: { flexWrap: 'wrap', rowGap: 0 },
+  group: { flexWrap: 'wrap', rowGap: 0, columnGap: space.xs + 2 },
 }));

@@ -17,7 +17,7 @@ export function Figure({ label, isOnHero, isTrailing, children }: FigureProps): 
     <Column
       accessible
       gap="xxs"
-      style={{ flexGrow: 1, flexShrink: 1, alignItems: isTrailing ? 'flex-end' : 'flex-start' }}
+      style={{ flexShrink: 1, alignItems: isTrailing ? 'flex-end' : 'flex-start' }}
     >
       <Text
         variant="eyebrow"
@@ -31,20 +31,24 @@ export function Figure({ label, isOnHero, isTrailing, children }: FigureProps): 
   );
 }
 
+/** A longer amount would not fit a narrow screen at the larger sizes, and must never be cut. */
+const MAX_LARGE_AMOUNT_LENGTH = 13;
+
 /** One line per currency. Amounts in different currencies are never added. */
 export function EarningsLines({
   earnings,
+  variant,
   ...props
 }: TextProps & { earnings: readonly Money[] }): ReactElement {
+  const texts = useFormatter().formatTotals(earnings);
+  const isLong = texts.some((text) => text.length > MAX_LARGE_AMOUNT_LENGTH);
   return (
     <>
-      {useFormatter()
-        .formatTotals(earnings)
-        .map((text) => (
-          <Text key={text} isNumeric {...props}>
-            {text}
-          </Text>
-        ))}
+      {texts.map((text) => (
+        <Text key={text} variant={isLong ? 'compactLabel' : variant} isNumeric {...props}>
+          {text}
+        </Text>
+      ))}
     </>
   );
 }

@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** A worked example, set apart below the subtitle. */
+  example?: string;
   value?: string;
   icon?: Icon;
   /** Replaces the chevron of a pressable row. */
@@ -23,6 +25,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  example,
   value,
   icon: RowIcon,
   trailing,
@@ -40,28 +43,36 @@ export function ListRow({
           <RowIcon size={18} color={isDestructive ? colors.danger : colors.primary} />
         </View>
       )}
-      <Column grow>
-        <SplitRow>
+      <SplitRow grow>
+        <Column
+          gap="xxs"
+          style={subtitle === undefined ? styles.titleOnly : styles.titleWithSubtitle}
+        >
           <Text variant="label" weight="medium" color={isDestructive ? 'danger' : 'text'}>
             {title}
           </Text>
-          {value !== undefined && (
-            <Text variant="detail" color="textSecondary" isNumeric>
-              {value}
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
             </Text>
           )}
-        </SplitRow>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+          {example !== undefined && (
+            <Text variant="caption" color="textMuted" isNumeric style={styles.example}>
+              {example}
+            </Text>
+          )}
+        </Column>
+        {value !== undefined && (
+          <Text variant="detail" color="textSecondary" isNumeric>
+            {value}
           </Text>
         )}
-      </Column>
+      </SplitRow>
       {trailing ?? (hasChevron && <ChevronRightIcon size={18} color={colors.textMuted} />)}
     </Row>
   );
   if (!onPress) return content;
-  const label = [title, value, subtitle].filter(Boolean).join(', ');
+  const label = [title, value, subtitle, example].filter(Boolean).join(', ');
   return (
     <Touchable aria-label={label} aria-expanded={isExpanded} onPress={onPress}>
       {content}
@@ -126,6 +137,14 @@ export const useRowStyles = createStyles((colors) => ({
     backgroundColor: colors.selected,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  titleOnly: { flexShrink: 1 },
+  titleWithSubtitle: { flexGrow: 1, flexBasis: 140 },
+  example: {
+    marginTop: space.xs,
+    paddingLeft: space.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.border,
   },
   destructiveTile: { backgroundColor: colors.dangerFill },
 }));

@@ -11,7 +11,7 @@ import { Text } from './Text';
 
 interface SheetProps<Answer> {
   title: string;
-  subtitle?: string;
+
   /** Setting this closes the sheet. */
   answer?: Answer;
   /** Called after the closing animation, with null if the user dismissed the sheet. */
@@ -22,7 +22,6 @@ interface SheetProps<Answer> {
 /** A bottom sheet that opens when mounted. `children` provide their own scrolling. */
 export function SheetFrame<Answer>({
   title,
-  subtitle,
   answer,
   onClose,
   children,
@@ -49,16 +48,9 @@ export function SheetFrame<Answer>({
       onClose={() => onClose(answer ?? null)}
     >
       <Row style={styles.header}>
-        <Column grow gap="xxs">
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {subtitle && (
-            <Text variant="detail" color="textSecondary">
-              {subtitle}
-            </Text>
-          )}
-        </Column>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
         <IconButton
           icon={XIcon}
           variant="plain"
@@ -75,13 +67,23 @@ export function SheetFrame<Answer>({
 /** A `SheetFrame` whose `children` scroll above a fixed `footer`. */
 export function Sheet<Answer>({
   children,
+  subtitle,
   footer,
   ...frameProps
-}: SheetProps<Answer> & { footer?: ReactNode }): ReactElement {
+}: SheetProps<Answer> & { subtitle?: string; footer?: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <SheetFrame {...frameProps}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      >
+        {subtitle && (
+          <Text variant="detail" color="textSecondary" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        )}
         {children}
       </ScrollView>
       {footer && (
@@ -101,12 +103,12 @@ const useStyles = createStyles((colors) => ({
   },
   indicator: { width: 36, height: 5, marginTop: space.sm, backgroundColor: colors.border },
   header: {
-    alignItems: 'flex-start',
+    justifyContent: 'space-between',
     paddingLeft: space.xl,
     paddingRight: space.sm,
-    paddingTop: space.sm,
-    paddingBottom: space.md,
+    paddingVertical: space.xs,
   },
+  subtitle: { paddingHorizontal: space.xs },
   content: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
   footer: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
 }));

@@ -42,7 +42,7 @@ export function Text({
       maxFontSizeMultiplier={textStyles[variant].maxScale}
       style={[
         getFontStyle(variant, weight),
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         variant === 'eyebrow' && { textTransform: 'uppercase' },
         isNumeric && { fontVariant: ['tabular-nums'] },
         style,

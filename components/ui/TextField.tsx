@@ -155,7 +155,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: 'transparent',
   },
   compactInput: { textAlign: 'right' },
-  content: { paddingLeft: 0, paddingRight: 0, minWidth: 0 },
+  content: { paddingHorizontal: 0, minWidth: 0 },
   multiline: { minHeight: 76, maxHeight: 160, paddingTop: space.md, paddingBottom: space.md },
   outline: { display: 'none' },
   affix: { flexShrink: 0 },

@@ -64,7 +64,8 @@ export function startPreviewTools(): PreviewTools {
       localStorage.setItem(CLOCK_STORAGE_KEY, JSON.stringify(adjustment)),
   });
   // The address `/?storage=failingReads` shows the start-up error screen.
-  if (new URLSearchParams(location.search).get('storage') === 'failingReads') tools.setStorageMode('failingReads');
+  if (new URLSearchParams(location.search).get('storage') === 'failingReads')
+    tools.setStorageMode('failingReads');
   notifier.onFire = ({ title, body }) => tools.logEvent(`Notification: ${title} – ${body}`);
   return { ...tools, notifier };
 }

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { DevApp } from '../DevApp';
-import { PreviewFrame } from './PreviewFrame';
 import { startPreviewTools } from './preview-tools';
+import { PreviewFrame } from './PreviewFrame';
 
 const MIN_WIDTH_FOR_PANEL = 860;
 

@@ -12,7 +12,11 @@ export class PreviewApp {
   async open(startTime = START_TIME) {
     await this.page.addInitScript((time) => {
       const adjustment = JSON.stringify({ offsetMs: time - Date.now(), timeZone: null });
-      if (location.protocol === 'http:') localStorage.setItem('hourwick-clock', localStorage.getItem('hourwick-clock') ?? adjustment);
+      if (location.protocol === 'http:')
+        localStorage.setItem(
+          'hourwick-clock',
+          localStorage.getItem('hourwick-clock') ?? adjustment,
+        );
     }, startTime);
     await this.page.goto('/', { timeout: 150_000 });
     await this.getControl('Settings').waitFor({ timeout: 60_000 });
@@ -20,8 +24,11 @@ export class PreviewApp {
 
   /** Screens below the current one stay in the page, hidden. A string matches a name's start. */
   getControl(name: string | RegExp): Locator {
-    const pattern = typeof name === 'string' ? new RegExp(`^${name.replace(/[.*+?^$()|[\]\\]/g, '\\$&')}`) : name;
-    const [first, ...others] = (['button', 'tab', 'link', 'radio', 'checkbox', 'switch'] as const).map((role) => this.page.getByRole(role, { name: pattern }));
+    const pattern =
+      typeof name === 'string' ? new RegExp(`^${name.replace(/[.*+?^$()|[\]\\]/g, '\\$&')}`) : name;
+    const [first, ...others] = (
+      ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'] as const
+    ).map((role) => this.page.getByRole(role, { name: pattern }));
     return others.reduce((locator, other) => locator.or(other), first).last();
   }
 
@@ -50,7 +57,9 @@ export class PreviewApp {
   async chooseFile(name: string, content: string | Buffer) {
     const chooserPromise = this.page.waitForEvent('filechooser');
     await this.press('Choose a');
-    await (await chooserPromise).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+    await (
+      await chooserPromise
+    ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
   }
 
   async download(buttonName: string) {
@@ -72,11 +81,17 @@ export class PreviewApp {
   }
 
   async advanceMinutes(minutes: number) {
-    await this.page.evaluate((durationMs) => window.hourwick.moveClock(durationMs), minutes * 60_000);
+    await this.page.evaluate(
+      (durationMs) => window.hourwick.moveClock(durationMs),
+      minutes * 60_000,
+    );
   }
 
   async setTime(isoTime: string) {
-    await this.page.evaluate((time) => window.hourwick.adjustClock({ offsetMs: time - Date.now() }), Date.parse(isoTime));
+    await this.page.evaluate(
+      (time) => window.hourwick.adjustClock({ offsetMs: time - Date.now() }),
+      Date.parse(isoTime),
+    );
   }
 }
 
@@ -88,7 +103,8 @@ export const test = base.extend<{ app: PreviewApp }>({
     page.on('pageerror', (error) => problems.push(error.message));
     context.on('request', (request) => {
       const { protocol, hostname } = new URL(request.url());
-      if (protocol.startsWith('http') && hostname !== 'localhost') problems.push(`Request to ${request.url()}`);
+      if (protocol.startsWith('http') && hostname !== 'localhost')
+        problems.push(`Request to ${request.url()}`);
     });
     const app = new PreviewApp(page);
     await app.open();

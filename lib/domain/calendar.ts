@@ -42,11 +42,11 @@ export function parseIsoDate(isoDate: string): LocalDay | null {
 }
 
 export function getYear(day: LocalDay): number {
-  return toUtcDate(day).getFullYear();
+  return toUtcDate(day).getUTCFullYear();
 }
 
 export function getDayOfMonth(day: LocalDay): number {
-  return toUtcDate(day).getDate();
+  return toUtcDate(day).getUTCDate();
 }
 
 export function getWeekday(day: LocalDay): Weekday {
@@ -65,7 +65,7 @@ export function getMonthRange(day: LocalDay, monthOffset = 0): DayRange {
 }
 
 export function getYearRange(day: LocalDay): DayRange {
-  const monthIndex = toUtcDate(day).getMonth();
+  const monthIndex = toUtcDate(day).getUTCMonth();
   return {
     startDay: getMonthRange(day, -monthIndex).startDay,
     endDay: getMonthRange(day, 11 - monthIndex).endDay,

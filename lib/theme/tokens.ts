@@ -110,6 +110,13 @@ export const textStyles = {
   heading: { fontSize: 22, lineHeight: 28, letterSpacing: -0.4, weight: 'bold', maxScale: 1.5 },
   title: { fontSize: 18, lineHeight: 24, letterSpacing: -0.2, weight: 'semibold', maxScale: 1.6 },
   label: { fontSize: 16, lineHeight: 22, letterSpacing: -0.1, weight: 'semibold', maxScale: 2 },
+  compactLabel: {
+    fontSize: 16,
+    lineHeight: 21,
+    letterSpacing: -0.1,
+    weight: 'semibold',
+    maxScale: 1.3,
+  },
   body: { fontSize: 16, lineHeight: 23, letterSpacing: 0, weight: 'regular', maxScale: 2 },
   detail: { fontSize: 14, lineHeight: 20, letterSpacing: 0, weight: 'regular', maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, letterSpacing: 0, weight: 'regular', maxScale: 2 },

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
+import { loadSampleData } from '../../dev/sample-data/load-sample-data';
 import { saveJob } from '../../lib/actions/jobs';
 import { planReprice, repriceShifts } from '../../lib/actions/reprice-shifts';
 import { saveShift } from '../../lib/actions/save-shift';
-import { loadSampleData } from '../../dev/sample-data/load-sample-data';
 import { parseIsoDate } from '../../lib/domain/calendar';
 import { EMPTY_PAY_RULES } from '../../lib/domain/pay-rules';
 import {

@@ -1,3 +1,5 @@
+import { loadSampleData } from '../../dev/sample-data/load-sample-data';
+import { buildYears } from '../../dev/sample-data/scenarios';
 import { startBreak } from '../../lib/actions/break-shift';
 import { continueShift, findContinuableShift } from '../../lib/actions/continue-shift';
 import { deleteShift } from '../../lib/actions/delete-shift';
@@ -6,8 +8,6 @@ import { saveShift } from '../../lib/actions/save-shift';
 import { startShift } from '../../lib/actions/start-shift';
 import { stopShift } from '../../lib/actions/stop-shift';
 import { undoAction } from '../../lib/actions/undo';
-import { loadSampleData } from '../../dev/sample-data/load-sample-data';
-import { buildYears } from '../../dev/sample-data/scenarios';
 import { createShift, parseTime } from '../support/builders';
 import { Phone } from '../support/phone';
 

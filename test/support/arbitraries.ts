@@ -1,8 +1,8 @@
 import fc from 'fast-check';
+import type { Job } from '../../lib/domain/job';
 import type { PayRules } from '../../lib/domain/pay-rules';
 import type { Shift } from '../../lib/domain/shift';
 import { completeShift, createRunningShift } from '../../lib/domain/shift-transitions';
-import type { Job } from '../../lib/domain/job';
 import { BERLIN } from './builders';
 
 export const SEED = 20270114;

@@ -12,11 +12,12 @@ import {
 import { ListRow, SwitchRow } from '../../../components/ui/ListRow';
 import { Page } from '../../../components/ui/Screen';
 import { Footnote, Section } from '../../../components/ui/Section';
-import { useFormatter } from '../../../hooks/runtime-context';
+import { useFormatter, useOverview } from '../../../hooks/runtime-context';
 import { usePayDraft } from '../../../hooks/use-pay-draft';
 import {
   getAutoBreakExample,
   getOvertimeExample,
+  getPayPeriodExample,
   getPremiumExample,
   getRoundingExample,
 } from '../../../lib/format/pay-examples';
@@ -26,6 +27,7 @@ import {
   describePayPeriod,
   describePremium,
   describeRounding,
+  formatPremiumAmount,
 } from '../../../lib/format/pay-text';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -35,22 +37,21 @@ export function PayRulesScreen({
 }: ScreenProps<'PayRules'>): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { today } = useOverview();
   const { rules, payPeriod, changeRules } = usePayDraft();
   const { overtime, autoBreak, rounding, premiums } = rules;
   const context = { ...params, formatter };
   const openPremium = (index: number): void =>
     navigation.navigate('PremiumRule', { ...params, index });
 
-  /** A rule that is off shows what it is for. One that is on shows `description`. */
+  /** A rule that is off says what it is for. One that is on shows its sentence and example. */
   function getRowText(
     name: 'overtime' | 'autoBreak' | 'rounding' | 'period',
-    description: string[] | null,
-  ): Record<'title' | 'value' | 'subtitle', string> {
-    return {
-      title: t(`pay.${name}.title`),
-      value: t(description ? 'pay.on' : 'common.off'),
-      subtitle: description?.join('\n') ?? t(`pay.${name}.hint`),
-    };
+    description: [sentence: string, example: string] | null,
+  ): { title: string; subtitle: string; example?: string; value?: string } {
+    const title = t(`pay.${name}.title`);
+    if (!description) return { title, subtitle: t(`pay.${name}.hint`), value: t('common.off') };
+    return { title, subtitle: description[0], example: description[1] };
   }
 
   return (
@@ -86,7 +87,13 @@ export function PayRulesScreen({
         />
         <ListRow
           icon={CalendarRangeIcon}
-          {...getRowText('period', payPeriod && [describePayPeriod(payPeriod, formatter)])}
+          {...getRowText(
+            'period',
+            payPeriod && [
+              describePayPeriod(payPeriod, formatter),
+              getPayPeriodExample(payPeriod, today, formatter),
+            ],
+          )}
           onPress={() => navigation.navigate('PayPeriod')}
         />
       </RowGroup>
@@ -96,8 +103,9 @@ export function PayRulesScreen({
             <ListRow
               key={index}
               icon={MoonIcon}
-              title={describePremium(premium, params.currency, formatter)}
-              subtitle={getPremiumExample(premium, context)}
+              title={formatPremiumAmount(premium, params.currency, formatter)}
+              subtitle={describePremium(premium, params.currency, formatter)}
+              example={getPremiumExample(premium, context)}
               onPress={() => openPremium(index)}
             />
           ))}

@@ -6,7 +6,7 @@ export const pay = {
   saveHint: 'Rules are kept when you save the job.',
   incomplete: 'Complete the marked fields to see this rule.',
   turnOff: 'Turn off',
-  on: 'On',
+
   outOfRange: 'Enter a number from {{min}} to {{max}}.',
   lines: {
     base: 'Base pay',
@@ -55,7 +55,7 @@ export const pay = {
   },
   autoBreak: {
     title: 'Unpaid break',
-    hint: 'Deducted when you work long without one',
+    hint: 'Deducted from long shifts',
     after: 'After working over',
     length: 'Break of at least',
     note: 'What’s missing is added as a break when the shift ends. You can edit or remove it there.',

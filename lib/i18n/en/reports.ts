@@ -51,7 +51,7 @@ export const exporting = {
   semicolonsDetail: 'For spreadsheets that write 12,50',
   share: 'Share {{format}}',
   preparing: 'Preparing your file…',
-  activeShift: 'Your running shift is left out until you stop it.',
+  activeShift: 'Your running shift isn’t included.',
   empty: 'There are no finished shifts in this period. Choose another period or other jobs.',
   noJobs: 'Choose at least one job.',
   failed: 'The file couldn’t be created. Check that your phone has free space and try again.',
