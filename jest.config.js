@@ -1,11 +1,12 @@
-const NATIVE_CHECKS = '<rootDir>/test/native/';
+/** These do not depend on the platform, so they run once. */
+const NODE_DIRECTORIES = ['<rootDir>/test/native/', '<rootDir>/test/stress/'];
 
 function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
-    testPathIgnorePatterns: [NATIVE_CHECKS],
+    testPathIgnorePatterns: NODE_DIRECTORIES,
     modulePathIgnorePatterns: ['<rootDir>/build/'],
     transform: { '\\.mjs$': 'babel-jest' },
     setupFiles: ['<rootDir>/test/support/mocks.js'],
@@ -16,14 +17,15 @@ function createPhoneProject(platform) {
   };
 }
 
-const nativeChecksProject = {
-  displayName: 'native',
+const nodeProject = {
+  displayName: 'node',
   testEnvironment: 'node',
-  testMatch: [`${NATIVE_CHECKS}*.test.ts`],
+  testMatch: NODE_DIRECTORIES.map((directory) => `${directory}*.test.ts`),
+  setupFilesAfterEnv: ['<rootDir>/test/support/console-guard.js'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
 };
 
 module.exports = {
-  projects: [createPhoneProject('ios'), createPhoneProject('android'), nativeChecksProject],
+  projects: [createPhoneProject('ios'), createPhoneProject('android'), nodeProject],
   testTimeout: 180_000,
 };

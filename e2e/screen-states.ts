@@ -209,7 +209,9 @@ export const SCREEN_STATES: Record<string, Setup> = {
     endTrial,
     runInPage(() => window.hourwick.billing.setEntitlement('annual')),
     pressControls('Start Cafe'),
+    runInPage(() => (window.hourwick.billing.isOffline = true)),
     advanceClock(8 * 24 * 60),
+    runInPage(() => (window.hourwick.billing.isOffline = false)),
     pressControls('See plans'),
   ),
 

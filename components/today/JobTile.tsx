@@ -36,7 +36,6 @@ export function JobTile({ job, todayMin, isActive, onPress }: JobTileProps): Rea
         <ColorBar color={job.colorHex} />
         <SplitRow grow>
           <Column style={{ flexShrink: 1 }}>
-            {' '}
             <Text variant="label">{job.name}</Text>
             <Text variant="caption" color="textSecondary" isNumeric>
               {t('common.perHour', { rate })}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { radius, size, space } from '../../lib/theme/tokens';
 import { createStyles } from '../../lib/theme/use-colors';
 import { ColorDot } from './ColorMarks';
@@ -67,7 +67,7 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactElemen
 }
 
 export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
-  return <Row style={useStyles().group}>{children}</Row>;
+  return <View style={useStyles().group}>{children}</View>;
 }
 
 const useStyles = createStyles((colors) => ({
@@ -85,5 +85,5 @@ const useStyles = createStyles((colors) => ({
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   scroller: { flexGrow: 0, flexShrink: 0 },
   scrollerContent: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm },
-  group: { flexWrap: 'wrap', rowGap: 0, columnGap: space.xs + 2 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs + 2 },
 }));

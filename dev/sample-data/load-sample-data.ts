@@ -1,7 +1,6 @@
 import type { ActionScope } from '../../lib/actions/action';
 import { deleteAllJobRows, insertJobs } from '../../lib/db/jobs';
 import { insertShifts } from '../../lib/db/shifts';
-import { mapBatches } from '../../lib/domain/batches';
 import type { SampleContext, SampleData } from './builders';
 
 /** An action that replaces all jobs and shifts with the result of `buildData`. */
@@ -12,5 +11,5 @@ export async function loadSampleData(
   const { jobs, shifts } = buildData(scope);
   await deleteAllJobRows(scope.orm);
   await insertJobs(scope.orm, jobs);
-  await mapBatches(shifts, (batch) => insertShifts(scope.orm, batch));
+  await insertShifts(scope.orm, shifts);
 }

@@ -1,5 +1,6 @@
 import { getWeekday, listDays, WEEKDAYS, type LocalDay } from '../../lib/domain/calendar';
 import { JOB_COLORS } from '../../lib/domain/job';
+import type { PayRules } from '../../lib/domain/pay-rules';
 import type { Shift } from '../../lib/domain/shift';
 import { getLocalDay } from '../../lib/domain/time-zone';
 import {
@@ -19,6 +20,28 @@ const STUDIO_NOTES = [
   null,
 ];
 
+export const NURSE_PAY_RULES: PayRules = {
+  overtime: {
+    multiplierPercent: 150,
+    dailyAfterMin: 10 * HOUR_MIN,
+    weeklyAfterMin: 38 * HOUR_MIN,
+    workweekStart: 1,
+  },
+  premiums: [
+    {
+      kind: 'percent',
+      amount: 2500,
+      weekdays: [...WEEKDAYS],
+      startMin: 21 * HOUR_MIN,
+      endMin: 6 * HOUR_MIN,
+    },
+    { kind: 'flat', amount: 300, weekdays: [7], startMin: 0, endMin: 0 },
+  ],
+  premiumsApplyToOvertime: true,
+  autoBreak: { afterMin: 6 * HOUR_MIN, breakMin: 30 },
+  rounding: { mode: 'nearest', stepMin: 15 },
+};
+
 function listPastDays({ now, timeZone }: SampleContext, dayCount: number): LocalDay[] {
   const today = getLocalDay(now, timeZone);
   return listDays({ startDay: today - dayCount, endDay: today + 1 });
@@ -29,7 +52,7 @@ function keepFinished(shifts: Shift[], { now }: SampleContext): Shift[] {
 }
 
 /** Three months of cafe work, tutoring and a design client, with two finished jobs. */
-export function buildMixedWork(context: SampleContext): SampleData {
+function buildMixedWork(context: SampleContext): SampleData {
   const random = createRandom(7);
   const cafe = buildJob(context, {
     name: 'Cafe',
@@ -119,34 +142,14 @@ export function buildMixedWork(context: SampleContext): SampleData {
 }
 
 /** Three months of night shifts with every kind of pay rule. */
-export function buildNightNurse(context: SampleContext): SampleData {
+function buildNightNurse(context: SampleContext): SampleData {
   const random = createRandom(11);
   const ward = buildJob(context, {
     name: 'Night ward',
     colorHex: JOB_COLORS.indigo,
     hourlyRateMinor: 2450,
     payPeriod: { kind: 'monthly', firstDayOfMonth: 15 },
-    payRules: {
-      overtime: {
-        multiplierPercent: 150,
-        dailyAfterMin: 10 * HOUR_MIN,
-        weeklyAfterMin: 38 * HOUR_MIN,
-        workweekStart: 1,
-      },
-      premiums: [
-        {
-          kind: 'percent',
-          amount: 2500,
-          weekdays: [...WEEKDAYS],
-          startMin: 21 * HOUR_MIN,
-          endMin: 6 * HOUR_MIN,
-        },
-        { kind: 'flat', amount: 300, weekdays: [7], startMin: 0, endMin: 0 },
-      ],
-      premiumsApplyToOvertime: true,
-      autoBreak: { afterMin: 6 * HOUR_MIN, breakMin: 30 },
-      rounding: { mode: 'nearest', stepMin: 15 },
-    },
+    payRules: NURSE_PAY_RULES,
   });
   const shifts = listPastDays(context, 92)
     .filter((day) => day % 8 < 4)
@@ -161,7 +164,7 @@ export function buildNightNurse(context: SampleContext): SampleData {
 }
 
 /** The largest values that every screen must hold: 50 jobs, long names and long amounts. */
-export function buildExtremeValues(context: SampleContext): SampleData {
+function buildExtremeValues(context: SampleContext): SampleData {
   const colors = Object.values(JOB_COLORS);
   const jobs = Array.from({ length: 50 }, (_, index) =>
     buildJob(context, {
@@ -185,10 +188,19 @@ export function buildExtremeValues(context: SampleContext): SampleData {
 }
 
 /** Three shifts a day with a break in each. One passes midnight. */
-export function buildYears(context: SampleContext, yearCount: number, seed = 42): SampleData {
-  const random = createRandom(seed);
+export function buildYears(
+  context: SampleContext,
+  yearCount: number,
+  firstJobRules: PayRules | null = null,
+): SampleData {
+  const random = createRandom(42);
   const jobs = [
-    buildJob(context, { name: 'Cafe', limitDailyMin: 8 * HOUR_MIN, limitWeeklyMin: 40 * HOUR_MIN }),
+    buildJob(context, {
+      name: 'Cafe',
+      limitDailyMin: 8 * HOUR_MIN,
+      limitWeeklyMin: 40 * HOUR_MIN,
+      payRules: firstJobRules,
+    }),
     buildJob(context, { name: 'Tutoring', colorHex: JOB_COLORS.violet, hourlyRateMinor: 3225 }),
     buildJob(context, {
       name: 'Bar',

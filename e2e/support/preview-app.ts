@@ -1,7 +1,7 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
 /** Thursday 14 January 2027, 11:00 in Berlin. */
-export const START_TIME = Date.parse('2027-01-14T11:00:00+01:00');
+const START_TIME = Date.parse('2027-01-14T11:00:00+01:00');
 /** Longer than a sheet's animation and the double-tap guard. */
 const SETTLE_MS = 450;
 

@@ -29,7 +29,7 @@ async function hasCommandAwaitingConfirmation(runtime: Runtime): Promise<boolean
   return access.kind === 'unconfirmed';
 }
 
-/** Runs at launch, on foreground and after each widget or voice command. */
+/** Runs at launch, on foreground, on a new day, and after each widget or voice command. */
 async function handleWakeUp(runtime: Runtime): Promise<void> {
   // A buyer who has not opened the app for a week must not have the first press refused.
   // `synchronize` reports a storage failure, so it needs no handling here.
@@ -57,7 +57,7 @@ function handleClockTick(runtime: Runtime): void {
   runtime.store.setState({ now });
   // Reading the zone is slow on Hermes, and a day begins only on a whole minute.
   if (!overview || floorToMinute(now) === floorToMinute(previousNow)) return;
-  if (isOverviewOutdated(overview, now, clock.getTimeZone())) void runtime.synchronize();
+  if (isOverviewOutdated(overview, now, clock.getTimeZone())) void handleWakeUp(runtime);
 }
 
 /**

@@ -1,8 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm/errors';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import bundledMigrations from '../../drizzle/migrations.json';
-import type { SqlConnection } from './connection';
-import { applyMigrations, rollBack } from './migrate';
+import { rollBack, type SqlConnection } from './connection';
+import { applyMigrations } from './migrate';
 import { createTaskQueue } from './task-queue';
 
 const BUSY_TIMEOUT_MS = 700;

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm/sql';
 import { jobs } from '../../drizzle/schema';
 import type { Job } from '../domain/job';
 import type { Orm } from './database';
-import { insertRows } from './json-rows';
+import { insertRows } from './insert-rows';
 
 /** Returns active and archived jobs in the order of their creation. */
 export function listJobs(orm: Orm): Promise<Job[]> {

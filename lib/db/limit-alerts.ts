@@ -2,7 +2,7 @@ import { inArray } from 'drizzle-orm/sql';
 import { limitAlerts } from '../../drizzle/schema';
 import type { LimitAlert } from '../domain/alerts';
 import type { Orm } from './database';
-import { insertRows } from './json-rows';
+import { insertRows } from './insert-rows';
 
 export function listLimitAlerts(orm: Orm): Promise<LimitAlert[]> {
   return orm.select().from(limitAlerts);

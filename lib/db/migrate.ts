@@ -1,11 +1,6 @@
-import type { SqlConnection } from './connection';
+import { rollBack, type SqlConnection } from './connection';
 
 export class NewerSchemaError extends Error {}
-
-export async function rollBack(connection: SqlConnection): Promise<void> {
-  // SQLite rolls back by itself after some errors, and ROLLBACK then fails with no open transaction.
-  await connection.executeScript('ROLLBACK').catch(() => undefined);
-}
 
 /** Applies the pending `migrations` in one transaction. Leaves the file unchanged on failure. */
 export async function applyMigrations(

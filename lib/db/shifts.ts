@@ -1,27 +1,10 @@
 import { and, count, desc, eq, gte, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm/sql';
-import { getTableColumns } from 'drizzle-orm/utils';
 import { breaks, shifts } from '../../drizzle/schema';
 import { MAX_SHIFT_MS, type Shift } from '../domain/shift';
 import { compareByStart, type Interval } from '../domain/time';
 import type { Orm } from './database';
-import { insertRows, listJsonProperties } from './json-rows';
-
-const { shiftId: _shiftId, ...breakColumns } = getTableColumns(breaks);
-
-const SELECT_SHIFT_JSON = sql`
-  select json_object(${listJsonProperties(getTableColumns(shifts))}, 'breaks', json((
-    select json_group_array(json_object(${listJsonProperties(breakColumns)}))
-    from breaks where shift_id = shifts.id
-  ))) from shifts`;
-
-async function selectShifts(orm: Orm, clauses: SQL): Promise<Shift[]> {
-  const rows = await orm.values<[string]>(sql`${SELECT_SHIFT_JSON} ${clauses}`);
-  return rows.map((row) => {
-    const shift = JSON.parse(row[0]) as Shift;
-    if (shift.breaks.length > 1) shift.breaks.sort(compareByStart);
-    return shift;
-  });
-}
+import { insertRows } from './insert-rows';
+import { selectShifts } from './select-shifts';
 
 /** A null `jobIds` selects every job. */
 function matchJobs(jobIds: readonly string[] | null): SQL | undefined {
@@ -41,7 +24,7 @@ export async function findLatestShift(orm: Orm): Promise<Shift | null> {
 }
 
 export function listAllShifts(orm: Orm): Promise<Shift[]> {
-  return selectShifts(orm, sql`order by start_utc`);
+  return selectShifts(orm, sql.empty());
 }
 
 /** Returns the completed shifts that overlap `interval`, sorted by start. */
@@ -57,7 +40,7 @@ export function listCompletedShifts(
     sql`${shifts.endUtc} > ${startUtc}`,
     matchJobs(jobIds),
   );
-  return selectShifts(orm, sql`where ${condition} order by start_utc`);
+  return selectShifts(orm, sql`where ${condition}`);
 }
 
 /** Like `listCompletedShifts`, plus the active shift wherever it lies. */

@@ -1,8 +1,8 @@
 import { getCurrencyExponent } from './currencies';
 
-export const MAX_RATE_MAJOR = 10_000_000;
+const MAX_RATE_MAJOR = 10_000_000;
 /** 100 % in basis points. */
-export const FULL_BASIS_POINTS = 10_000;
+const FULL_BASIS_POINTS = 10_000;
 
 export interface Money {
   currency: string;

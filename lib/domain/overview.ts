@@ -1,5 +1,5 @@
 import { getPeriodRange, type DayRange, type LocalDay } from './calendar';
-import { buildDaySegments, filterSegments, splitShift, type DaySegment } from './day-segments';
+import { buildDaySegments, splitShift, sumSegments, type DaySegment } from './day-segments';
 import type { Job } from './job';
 import {
   appliesToJob,
@@ -12,9 +12,10 @@ import {
 import { getOvertimeThresholds } from './overtime';
 import type { Settings } from './settings';
 import { getWorkedMs, type Shift } from './shift';
-import { getLocalDay, type TimeContext } from './time-zone';
+import { roundToMinutes } from './time';
+import { getDayStartUtc, getLocalDay, type TimeContext } from './time-zone';
 
-export interface OverviewRecords {
+interface OverviewRecords {
   settings: Settings;
   jobs: Job[];
   /** Sorted by start. Covers `getOverviewRange` and includes the active shift. */
@@ -22,7 +23,9 @@ export interface OverviewRecords {
 }
 
 /** Everything that Today, Jobs, the alerts and the widgets show, as of `computedAt`. */
-export interface Overview extends OverviewRecords {
+export interface Overview {
+  settings: Settings;
+  jobs: Job[];
   computedAt: number;
   timeZone: string;
   today: LocalDay;
@@ -59,7 +62,6 @@ export function buildOverview(
     week,
     settings,
     jobs,
-    shifts,
     activeShift,
     activeOvertimeAfterMin: activeShift?.payRulesSnapshot?.overtime
       ? getOvertimeThresholds(shifts, time.now).get(activeShift.id)
@@ -88,10 +90,20 @@ export function getLiveLimitStatuses(overview: Overview, now: number): LimitStat
   );
 }
 
-/** Includes the active shift so far. */
-export function getTodaySegments(overview: Overview, now: number): DaySegment[] {
-  const segments = [...overview.weekSegments, ...getActiveSegments(overview, now)];
-  return filterSegments(segments, { startDay: overview.today, endDay: overview.today + 1 });
+export function getCompletedTodayMin({ weekSegments, today }: Overview): number {
+  return sumSegments(weekSegments.filter(({ day }) => day === today)).workedMin;
+}
+
+/** Adds the minutes of the active shift's segment for today, without splitting its other days. */
+export function getTodayMin(overview: Overview): number {
+  const { activeShift, computedAt, today, timeZone } = overview;
+  const getActiveMin = (untilUtc: number): number =>
+    activeShift ? roundToMinutes(getWorkedMs(activeShift, untilUtc)) : 0;
+  return (
+    getCompletedTodayMin(overview) +
+    getActiveMin(computedAt) -
+    getActiveMin(getDayStartUtc(today, timeZone))
+  );
 }
 
 /** Returns the limit with the least time remaining among those that the active shift counts toward. */
@@ -106,4 +118,16 @@ export function findActiveLimit(overview: Overview, now: number): LimitStatus | 
 export function findReachedLimit(overview: Overview): LimitStatus | undefined {
   const status = findActiveLimit(overview, overview.computedAt);
   return status && isLimitReached(status) ? status : undefined;
+}
+
+/** Returns the overview as it will be at `now` if nothing is written, except for `weekSegments`. */
+export function advanceOverview(overview: Overview, now: number): Overview {
+  const { activeShift, settings, timeZone } = overview;
+  const context = { now, timeZone, weekStart: settings.weekStart };
+  const limitStatuses = getLiveLimitStatuses(overview, now).map((status) =>
+    now < status.periodEndUtc
+      ? status
+      : getLimitStatus(status, activeShift ? [activeShift] : [], context),
+  );
+  return { ...overview, computedAt: now, today: getLocalDay(now, timeZone), limitStatuses };
 }

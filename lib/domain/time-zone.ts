@@ -6,7 +6,8 @@ import { DAY_MS, MINUTE_MS, type Interval } from './time';
 // an IANA zone name. A "wall clock" value is a local date and time encoded as if it were UTC.
 
 const WEEK_MS = 7 * DAY_MS;
-const weeklyOffsetsByZone = new Map<string, Map<number, number>>();
+/** A week's offset, or null for a week in which it changes. */
+const weeklyOffsetsByZone = new Map<string, Map<number, number | null>>();
 
 function readOffsetMs(instant: number, timeZone: string): number {
   const offsetMin = tzOffset(timeZone, new Date(instant));
@@ -16,29 +17,25 @@ function readOffsetMs(instant: number, timeZone: string): number {
   return Math.round(offsetMin * MINUTE_MS);
 }
 
-function getOffsetAtWeekStartMs(weekIndex: number, timeZone: string): number {
-  let offsets = weeklyOffsetsByZone.get(timeZone);
-  if (!offsets) {
-    offsets = new Map();
-    weeklyOffsetsByZone.set(timeZone, offsets);
-  }
-  let offsetMs = offsets.get(weekIndex);
-  if (offsetMs === undefined) {
-    offsetMs = readOffsetMs(weekIndex * WEEK_MS, timeZone);
-    offsets.set(weekIndex, offsetMs);
-  }
-  return offsetMs;
-}
-
 /**
  * `Intl` lookups are slow on Hermes. A zone does not change its offset and change it back within a
  * week, so only a week whose bounds differ needs a lookup per instant.
  */
 function getOffsetMs(instant: number, timeZone: string): number {
+  let weeklyOffsets = weeklyOffsetsByZone.get(timeZone);
+  if (!weeklyOffsets) {
+    weeklyOffsets = new Map();
+    weeklyOffsetsByZone.set(timeZone, weeklyOffsets);
+  }
   const weekIndex = Math.floor(instant / WEEK_MS);
-  const offsetMs = getOffsetAtWeekStartMs(weekIndex, timeZone);
-  const isConstant = offsetMs === getOffsetAtWeekStartMs(weekIndex + 1, timeZone);
-  return isConstant ? offsetMs : readOffsetMs(instant, timeZone);
+  let offsetMs = weeklyOffsets.get(weekIndex);
+  if (offsetMs === undefined) {
+    const startOffsetMs = readOffsetMs(weekIndex * WEEK_MS, timeZone);
+    offsetMs =
+      startOffsetMs === readOffsetMs((weekIndex + 1) * WEEK_MS, timeZone) ? startOffsetMs : null;
+    weeklyOffsets.set(weekIndex, offsetMs);
+  }
+  return offsetMs ?? readOffsetMs(instant, timeZone);
 }
 
 /** Returns minutes east of UTC. */

@@ -23,7 +23,7 @@ export function getDurationMs(interval: Interval): number {
   return interval.endUtc - interval.startUtc;
 }
 
-export function getOverlapMs(first: Interval, second: Interval): number {
+function getOverlapMs(first: Interval, second: Interval): number {
   const overlapMs =
     Math.min(first.endUtc, second.endUtc) - Math.max(first.startUtc, second.startUtc);
   return Math.max(0, overlapMs);

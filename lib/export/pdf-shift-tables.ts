@@ -12,17 +12,12 @@ import { markup, type Markup } from './html';
 import type { PdfOptions } from './pdf-options';
 import { getClockSeconds, SECONDS_PER_DAY } from './segment-times';
 
-/**
- * iOS does not repeat a table's header after a page break, and ignores break rules on rows. Each
- * week is therefore its own unbreakable table, split further so that it fits on a page.
- */
-const MAX_ROWS_PER_TABLE = 21;
-
 export interface ShiftTable {
   range: DayRange;
   segments: DaySegment[];
 }
 
+/** Returns one table per week. */
 export function groupIntoTables(
   segments: readonly DaySegment[],
   { range, weekStart }: PdfOptions,
@@ -30,7 +25,7 @@ export function groupIntoTables(
   const tables: ShiftTable[] = [];
   for (const segment of segments) {
     const table = tables.at(-1);
-    if (table && segment.day < table.range.endDay && table.segments.length < MAX_ROWS_PER_TABLE) {
+    if (table && segment.day < table.range.endDay) {
       table.segments.push(segment);
     } else {
       const week = getPeriodRange('week', segment.day, weekStart);
@@ -91,18 +86,23 @@ export function createTableRenderer(options: PdfOptions): (table: ShiftTable) =>
   const { formatter, showEarnings } = options;
   const timeWidth = formatter.locale.uses24HourClock ? '9.5%' : '12.5%';
   const subtotalLabel = t('pdf.subtotal');
-  const header = markup`<thead><tr>
-    <th class="text" style="width:12%">${t('pdf.date')}</th>
+  const columns = markup`<colgroup>
+    <col style="width:12%"><col><col span="2" style="width:${timeWidth}"><col span="2" style="width:8%">
+    ${showEarnings && markup`<col style="width:11%"><col style="width:13.5%">`}
+  </colgroup>`;
+  const header = markup`<tr>
+    <th class="text">${t('pdf.date')}</th>
     <th class="text">${t('common.job')}</th>
-    <th style="width:${timeWidth}">${t('pdf.start')}</th>
-    <th style="width:${timeWidth}">${t('pdf.end')}</th>
-    <th style="width:7.5%">${t('pdf.break')}</th>
-    <th style="width:8%">${t('pdf.hours')}</th>
-    ${showEarnings && markup`<th style="width:11%">${t('pdf.rate')}</th><th style="width:13.5%">${t('pdf.amount')}</th>`}
-  </tr></thead>`;
+    <th>${t('pdf.start')}</th>
+    <th>${t('pdf.end')}</th>
+    <th>${t('pdf.break')}</th>
+    <th>${t('pdf.hours')}</th>
+    ${showEarnings && markup`<th>${t('pdf.rate')}</th><th>${t('pdf.amount')}</th>`}
+  </tr>`;
   return ({ range, segments }) => {
     const totals = sumSegments(segments);
-    return markup`<section><h3>${formatter.formatDayRange(range)}</h3><table>${header}<tbody>
+    return markup`<section><table>${columns}
+      <thead><tr><td class="week" colspan="${showEarnings ? '8' : '6'}">${formatter.formatDayRange(range)}</td></tr>${header}</thead><tbody>
       ${segments.map((segment) => renderRow(segment, options))}
       <tr class="subtotal">
         <td class="text" colspan="5">${subtotalLabel}</td>

@@ -15,7 +15,8 @@ export function getPage(regionCode: string | null): PdfDocument['page'] {
 
 /**
  * iOS takes its margins from expo-print's options and Android from CSS, so the `@page` rule excludes
- * iOS. Neither print view has the app's fonts, so the document uses the system's.
+ * iOS. iOS also repeats no table header and may split a row, so there each week stays on one page.
+ * Neither print view has the app's fonts, so the document uses the system's.
  */
 export function buildStyleSheet({ width, height, margin }: PdfDocument['page']): Markup {
   return new Markup(`
@@ -39,8 +40,9 @@ export function buildStyleSheet({ width, height, margin }: PdfDocument['page']):
     .totals div { flex: 1 1 auto; padding: 10pt 14pt; border: 0.75pt solid ${colors.border}; border-radius: 9pt; }
     .totals dd { font-size: 17pt; font-weight: 700; letter-spacing: -0.3pt; }
     section { padding-top: 14pt; }
-    section, tr { page-break-inside: avoid; break-inside: avoid; }
-    h3 { margin: 0; font-size: 10.5pt; }
+    thead, tr { break-inside: avoid; }
+    @supports (-webkit-touch-callout: none) { section { page-break-inside: avoid; } }
+    .week { padding-bottom: 0; font-size: 10.5pt; font-weight: 700; text-align: left; }
     table { width: 100%; border-collapse: collapse; table-layout: fixed; }
     th, td { padding: 4pt 0 4pt 6pt; text-align: right; vertical-align: top; overflow-wrap: anywhere; }
     th:first-child, td:first-child { padding-left: 0; }
@@ -48,8 +50,9 @@ export function buildStyleSheet({ width, height, margin }: PdfDocument['page']):
     tbody td { border-bottom: 0.5pt solid ${colors.border}; }
     .text { text-align: left; }
     .detail { color: ${colors.textSecondary}; font-size: 8pt; white-space: pre-line; }
+    .subtotal { break-before: avoid; }
     .subtotal td { border: 0; font-weight: 700; }
     .dot { display: inline-block; width: 6pt; height: 6pt; margin-right: 5pt; border-radius: 3pt; }
-    footer { margin-top: 18pt; font-size: 7.5pt; color: ${colors.textMuted}; }
+    .explanation { margin: 6pt 0 0; font-size: 7.5pt; color: ${colors.textMuted}; }
   `);
 }

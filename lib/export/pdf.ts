@@ -52,7 +52,7 @@ function renderJobRow(totals: JobTotals, { jobs, formatter, showEarnings }: PdfO
       showEarnings && totals.lines.map((line) => renderPayLine(line, line.currency, formatter))
     }</td>
     <td>${formatter.formatHours(totals.workedMin)}</td>
-    <td>${formatter.formatNumber(totals.workedMin / 60)}</td>
+    <td>${(totals.workedMin / 60).toFixed(2).replace('.', formatter.locale.decimalSeparator)}</td>
     ${showEarnings && markup`<td>${renderAmounts(totals.earnings, formatter)}</td>`}
   </tr>`;
 }
@@ -66,7 +66,7 @@ function renderSummary(report: Report, options: PdfOptions): Markup {
       ${options.showEarnings && markup`<th style="width:24.5%">${t('pdf.amount')}</th>`}
     </tr></thead>
     <tbody>${report.byJob.map((totals) => renderJobRow(totals, options))}</tbody>
-  </table>`;
+  </table><p class="explanation">${t('pdf.explanation')}</p>`;
 }
 
 /** Returns a self-contained document. Its content security policy forbids any request or script. */
@@ -84,14 +84,13 @@ export async function buildPdfDocument(
     onProgress,
     TABLE_BATCH_SIZE,
   );
-  const document = markup`<!doctype html><html lang="en"><head>
+  const html = markup`<!doctype html><html lang="en"><head>
     <meta charset="utf-8">
     <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
     <title>${options.title || t('pdf.defaultTitle')}</title>
     <style>${buildStyleSheet(page)}</style>
   </head><body>
     ${renderHeader(options)}${renderTotals(report, options)}${renderSummary(report, options)}${tables}
-    <footer>${t('pdf.footer')} ${t('pdf.madeWith')}.</footer>
   </body></html>`;
-  return { html: document.source, page };
+  return { html: html.source, page };
 }

@@ -6,7 +6,7 @@ import { t } from '../i18n';
 import { formatDurationInWords } from './duration';
 import type { Formatter } from './formatter';
 
-export function formatMultiplier(multiplierPercent: number, formatter: Formatter): string {
+function formatMultiplier(multiplierPercent: number, formatter: Formatter): string {
   return `${formatter.formatNumber(multiplierPercent / 100)}×`;
 }
 

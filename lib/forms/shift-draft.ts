@@ -118,7 +118,7 @@ function setEndUtc(draft: ShiftDraft, endUtc: number, timeZone: string): ShiftDr
   return changeBounds(draft, { endUtc, endTzOffsetMin: getOffsetMin(endUtc, timeZone) });
 }
 
-export function setStartUtc(draft: ShiftDraft, startUtc: number, timeZone: string): ShiftDraft {
+function setStartUtc(draft: ShiftDraft, startUtc: number, timeZone: string): ShiftDraft {
   return changeBounds(draft, { startUtc, startTzOffsetMin: getOffsetMin(startUtc, timeZone) });
 }
 

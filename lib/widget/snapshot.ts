@@ -1,12 +1,16 @@
 import { createLink } from '../actions/app-request';
 import { getAccess } from '../domain/access';
-import { listUpcomingCrossings } from '../domain/alerts';
-import { sumSegments } from '../domain/day-segments';
+
 import { getJobById } from '../domain/job';
-import { findReachedLimit, getTodaySegments, type Overview } from '../domain/overview';
-import { getWorkedMs, getWorkIntervals, type Shift } from '../domain/shift';
+import {
+  findReachedLimit,
+  getCompletedTodayMin,
+  getTodayMin,
+  type Overview,
+} from '../domain/overview';
+import { getWorkedMs, type Shift } from '../domain/shift';
 import { getEndTimeRequiredReason } from '../domain/shift-transitions';
-import { DAY_MS, MINUTE_MS, roundToMinutes, sumOverlapMs } from '../domain/time';
+import { HOUR_MS, MINUTE_MS, roundToMinutes } from '../domain/time';
 import { getDayStartUtc } from '../domain/time-zone';
 import { formatDuration, formatDurationInWords } from '../format/duration';
 import type { Formatter } from '../format/formatter';
@@ -16,6 +20,9 @@ import { lightColors } from '../theme/tokens';
 import { listWidgetButtons } from './buttons';
 
 type WidgetState = WidgetSnapshot['state'];
+
+/** A limit is shown as a time of day, so only while that cannot be mistaken for another day. */
+const LIMIT_NOTICE_MS = 12 * HOUR_MS;
 
 const WIDGET_COLORS: WidgetSnapshot['colors'] = {
   background: lightColors.hero,
@@ -36,34 +43,43 @@ function getWidgetState(overview: Overview): WidgetState {
   return findReachedLimit(overview) ? 'overLimit' : 'running';
 }
 
-function getStatusText(state: WidgetState, overview: Overview, formatter: Formatter): string {
+function getStatusText(
+  state: WidgetState,
+  overview: Overview,
+  limitUtc: number,
+  formatter: Formatter,
+): string {
   if (state !== 'running') return t(`widget.${state}`);
-  const limitUtc = Math.min(...listUpcomingCrossings(overview).map(({ atUtc }) => atUtc));
-  return limitUtc - overview.computedAt < DAY_MS / 2
+
+  return limitUtc - overview.computedAt < LIMIT_NOTICE_MS
     ? t('widget.limitAt', { time: formatter.formatTime(limitUtc, overview.timeZone) })
     : t('widget.working');
 }
 
 function getTimerOrigins(
   shift: Shift,
-  { computedAt: now, today, timeZone, weekSegments }: Overview,
+  overview: Overview,
 ): Pick<WidgetSnapshot, 'workedOriginUtc' | 'todayOriginUtc'> {
-  const completedMin = sumSegments(weekSegments.filter(({ day }) => day === today)).workedMin;
-  const todayInterval = { startUtc: getDayStartUtc(today, timeZone), endUtc: now };
-  const activeTodayMs = sumOverlapMs(getWorkIntervals(shift, now), todayInterval);
+  const workedOriginUtc = overview.computedAt - getWorkedMs(shift, overview.computedAt);
+  const beforeTodayMs = getWorkedMs(shift, getDayStartUtc(overview.today, overview.timeZone));
   return {
-    workedOriginUtc: now - getWorkedMs(shift, now),
-    todayOriginUtc: now - completedMin * MINUTE_MS - activeTodayMs,
+    workedOriginUtc,
+    todayOriginUtc: workedOriginUtc + beforeTodayMs - getCompletedTodayMin(overview) * MINUTE_MS,
   };
 }
 
-export function buildWidgetSnapshot(overview: Overview, formatter: Formatter): WidgetSnapshot {
+/** `limitUtc` is the next limit crossing, or Infinity if there is none. */
+export function buildWidgetSnapshot(
+  overview: Overview,
+  limitUtc: number,
+  formatter: Formatter,
+): WidgetSnapshot {
   const { activeShift, computedAt, jobs } = overview;
   const state = getWidgetState(overview);
   const job = activeShift && getJobById(jobs, activeShift.jobId);
   const workedMs = activeShift ? getWorkedMs(activeShift, computedAt) : 0;
-  const todayMin = sumSegments(getTodaySegments(overview, computedAt)).workedMin;
-  const statusText = getStatusText(state, overview, formatter);
+  const todayMin = getTodayMin(overview);
+  const statusText = getStatusText(state, overview, limitUtc, formatter);
   const isTicking = activeShift?.state === 'running' && computedAt >= activeShift.startUtc;
   const buttons = listWidgetButtons(state, overview);
   return {

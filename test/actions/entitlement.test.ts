@@ -156,3 +156,9 @@ test('a widget command renews the entitlement check', async () => {
   await phone.pressWidgetButton('Cafe');
   expect(phone.overview.settings.entitlementCheckedAt).toBe(phone.services.clock.getNow());
 });
+
+test('an app that stays open renews the entitlement check each day', async () => {
+  await buyAfterTrial();
+  for (let dayCount = 0; dayCount < 8; dayCount++) await phone.advanceMs(DAY_MS);
+  expect(getAccessKind()).toBe('paid');
+});

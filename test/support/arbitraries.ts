@@ -8,7 +8,7 @@ import { BERLIN } from './builders';
 export const SEED = 20270114;
 export const MINUTE_MS = 60_000;
 /** Shortly before clocks change in the northern and the southern hemisphere. */
-export const FIRST_START_UTC = Date.parse('2024-03-25T00:00:00Z');
+const FIRST_START_UTC = Date.parse('2024-03-25T00:00:00Z');
 
 export const timeZoneArbitrary = fc.constantFrom(
   BERLIN,

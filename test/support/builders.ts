@@ -8,7 +8,7 @@ import { completeShift, createRunningShift } from '../../lib/domain/shift-transi
 
 export const BERLIN = 'Europe/Berlin';
 /** A Thursday. */
-export const TODAY = '2027-01-14';
+const TODAY = '2027-01-14';
 
 /** Parses "09:00" on `TODAY`, "2027-01-13 09:00:30", or an ISO time with an offset. */
 export function parseTime(text: string, timeZone = BERLIN): number {

@@ -64,6 +64,8 @@ export class Phone {
 
   async relaunch() {
     this.kill();
+    // The old runtime shares the connection, so it must be idle before the new one starts.
+    await flushTasks();
     this.runtime = createRuntime(this.services);
     this.stopRuntime = startRuntime(this.runtime);
     await this.runtime.query(async () => undefined).catch(() => undefined);

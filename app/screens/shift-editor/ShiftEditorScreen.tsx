@@ -28,16 +28,24 @@ function StoredShiftEditor({ shiftId, onExit }: { shiftId: string; onExit(): voi
   const { createId } = useServices();
   const query = useDatabaseQuery(['shift', shiftId], (scope) => loadShift(scope, shiftId));
   // The form keeps the version that it began from until the user asks for the latest one.
-  const [edit, setEdit] = useState<{ key: string; original: Shift } | null>(null);
-  if (!edit && query.data) setEdit({ key: createId(), original: query.data });
+  const [edit, setEdit] = useState<{ key: string; original: Shift; note: string | null } | null>(
+    null,
+  );
+  if (!edit && query.data)
+    setEdit({ key: createId(), original: query.data, note: query.data.note });
+
+  /** Commands change only a shift's times, so the typed note carries over. */
+  function reload(note: string | null): void {
+    setEdit(query.data ? { key: createId(), original: query.data, note } : null);
+  }
 
   if (edit) {
     return (
       <ShiftForm
         key={edit.key}
-        initialDraft={createShiftDraft(edit.original, edit.key)}
+        initialDraft={createShiftDraft({ ...edit.original, note: edit.note }, edit.key)}
         original={edit.original}
-        onReload={() => setEdit(null)}
+        onReload={reload}
       />
     );
   }

@@ -48,7 +48,7 @@ interface ShiftFormProps {
   initialDraft: ShiftDraft;
   /** Null for a manual shift. */
   original: Shift | null;
-  onReload?(): void;
+  onReload?(note: string | null): void;
 }
 
 function ApplyRateRow({
@@ -89,7 +89,7 @@ export function ShiftForm({ initialDraft, original, onReload }: ShiftFormProps):
   const { jobs, timeZone } = useOverview();
   const chooseOption = useChooseOption();
   const [draft, setDraft] = useState(initialDraft);
-  const hasChanges = !dequal(draft.shift, initialDraft.shift);
+  const hasChanges = !dequal(draft.shift, { ...initialDraft.shift, note: original?.note ?? null });
   const actions = useShiftFormActions(original, useLeaveGuard(hasChanges));
   const { data: continuableShift } = useDatabaseQuery(['continuable'], findContinuableShift);
 
@@ -129,7 +129,7 @@ export function ShiftForm({ initialDraft, original, onReload }: ShiftFormProps):
           tone="warning"
           title={t('shift.changedTitle')}
           body={t('shift.changedBody')}
-          action={{ label: t('shift.reload'), onPress: onReload }}
+          action={{ label: t('shift.reload'), onPress: () => onReload(shift.note) }}
         />
       ) : (
         <Button

@@ -1,9 +1,9 @@
 import { listJobs } from '../../db/jobs';
 import { findActiveShift } from '../../db/shifts';
 import type { Command } from '../../domain/command';
-import { sumSegments } from '../../domain/day-segments';
+
 import { findActiveJob, getJobById, listRecentJobs, type Job } from '../../domain/job';
-import { findReachedLimit, getTodaySegments } from '../../domain/overview';
+import { findReachedLimit, getTodayMin } from '../../domain/overview';
 import type { Shift } from '../../domain/shift';
 import { formatDurationInWords } from '../../format/duration';
 import { describeLimitExceeded } from '../../format/limit-text';
@@ -97,7 +97,7 @@ async function performStop(scope: ActionScope, command: Command): Promise<Comman
 async function performReport(scope: ActionScope): Promise<CommandOutcome> {
   const overview = await loadOverview(scope);
   const { activeShift, jobs } = overview;
-  const { workedMin } = sumSegments(getTodaySegments(overview, scope.now));
+  const workedMin = getTodayMin(overview);
   const duration = formatDurationInWords(workedMin);
   if (!activeShift) {
     return {

@@ -65,7 +65,6 @@ export const pdf = {
   totalHours: 'Total hours',
   totalAmount: 'Total {{currency}}',
   summary: 'Summary',
-  shifts: 'Shifts',
   date: 'Date',
   start: 'Start',
   end: 'End',
@@ -76,7 +75,6 @@ export const pdf = {
   amount: 'Amount',
   subtotal: 'Subtotal',
   included: 'incl. {{line}}',
-  footer:
+  explanation:
     'Hours are in hours and minutes, without breaks. A shift that passes midnight is listed on each of its days.',
-  madeWith: 'Made with Hourwick',
 } as const;

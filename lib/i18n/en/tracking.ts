@@ -48,7 +48,6 @@ export const job = {
   name: 'Name',
   namePlaceholder: 'Employer or client',
   rate: 'Hourly rate',
-  rateHint: 'Shifts you’ve already recorded keep their rate.',
   currency: 'Currency',
   searchCurrency: 'Search by code or name',
   noCurrency: 'No currency matches “{{query}}”. Try its three-letter code.',
