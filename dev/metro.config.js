@@ -1,6 +1,9 @@
+const { resolve } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+// The app's source is above this project root, and Fast Refresh sees only watched directories.
+config.watchFolders = [resolve(__dirname, '..')];
 // expo-sqlite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
 

@@ -1,9 +1,11 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import type { ScenarioName } from '../../dev/sample-data/scenarios';
 
 /** Thursday 14 January 2027, 11:00 in Berlin. */
 const START_TIME = Date.parse('2027-01-14T11:00:00+01:00');
 /** Longer than a sheet's animation and the double-tap guard. */
 const SETTLE_MS = 450;
+const CONTROL_ROLES = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'] as const;
 
 /** Drives the browser preview as a user would, and the dev tools for what a user cannot do. */
 export class PreviewApp {
@@ -26,10 +28,9 @@ export class PreviewApp {
   getControl(name: string | RegExp): Locator {
     const pattern =
       typeof name === 'string' ? new RegExp(`^${name.replace(/[.*+?^$()|[\]\\]/g, '\\$&')}`) : name;
-    const [first, ...others] = (
-      ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'] as const
-    ).map((role) => this.page.getByRole(role, { name: pattern }));
-    return others.reduce((locator, other) => locator.or(other), first).last();
+    return CONTROL_ROLES.map((role) => this.page.getByRole(role, { name: pattern }))
+      .reduce((locator, other) => locator.or(other))
+      .last();
   }
 
   getText(text: string | RegExp): Locator {
@@ -76,20 +77,20 @@ export class PreviewApp {
     await this.type('Hourly rate', rate);
   }
 
-  async loadScenario(name: string) {
-    await this.page.evaluate((scenario) => window.hourwick.loadScenario(scenario), name);
+  async loadScenario(name: ScenarioName) {
+    await this.page.evaluate((scenario) => window.hourwick?.loadScenario(scenario), name);
   }
 
   async advanceMinutes(minutes: number) {
     await this.page.evaluate(
-      (durationMs) => window.hourwick.moveClock(durationMs),
+      (durationMs) => window.hourwick?.moveClock(durationMs),
       minutes * 60_000,
     );
   }
 
   async setTime(isoTime: string) {
     await this.page.evaluate(
-      (time) => window.hourwick.adjustClock({ offsetMs: time - Date.now() }),
+      (time) => window.hourwick?.adjustClock({ offsetMs: time - Date.now() }),
       Date.parse(isoTime),
     );
   }
