@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
 import { radius, size, space, textStyles, type ColorName } from '../../lib/theme/tokens';
 import { useColors } from '../../lib/theme/use-colors';
 import type { Icon } from './icons';
@@ -17,6 +17,8 @@ const VARIANTS = {
 } as const satisfies Record<string, { fill: ColorName | null; label: ColorName }>;
 
 export type ButtonVariant = keyof typeof VARIANTS;
+
+const ICON_SIZE = 18;
 
 export interface ButtonProps {
   label: string;
@@ -44,6 +46,17 @@ export function Button({
   const colors = useColors();
   const { fill, label: labelColor } = VARIANTS[variant];
   const hasIcon = Boolean(ButtonIcon ?? isLoading);
+
+  // Paper's own `loading` spinner has no accessible name.
+  function renderIcon({ color }: { color: string }): ReactNode {
+    if (isLoading) return <ActivityIndicator size={ICON_SIZE} color={color} aria-label={label} />;
+    return (
+      ButtonIcon && (
+        <ButtonIcon size={ICON_SIZE} color={color} fill={isIconFilled ? color : 'none'} />
+      )
+    );
+  }
+
   return (
     <PaperButton
       mode={fill ? 'contained' : 'text'}
@@ -51,11 +64,7 @@ export function Button({
       buttonColor={fill ? colors[fill] : undefined}
       textColor={colors[labelColor]}
       accessibilityLabel={label}
-      icon={
-        ButtonIcon &&
-        (({ color }) => <ButtonIcon size={18} color={color} fill={isIconFilled ? color : 'none'} />)
-      }
-      loading={isLoading}
+      icon={hasIcon ? renderIcon : undefined}
       disabled={isDisabled}
       onPress={isLoading ? undefined : onPress}
       maxFontSizeMultiplier={textStyles.compactLabel.maxScale}

@@ -89,6 +89,7 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactEl
   const colors = useColors();
   const control = (
     <Switch
+      accessible
       accessibilityLabel={props.title}
       value={isOn}
       onValueChange={onChange}

@@ -31,7 +31,8 @@ export function findCurrency(cell: string, assumedCurrency: string): string | nu
 
 /** Returns minor units, or null if the cell is not a non-negative amount or is ambiguous. */
 export function parseAmount(cell: string, currency: string): number | null {
-  const digits = /^[^\d.,(−-]*([\d.,'’\s]+)[^\d)-]*$/.exec(cell)?.[1]?.trim() ?? '';
+  // The prefix excludes signs, and spreadsheet errors such as "#DIV/0!" and "Err:502".
+  const digits = /^[^\d.,(#:−-]*([\d.,'’\s]+)[^\d)-]*$/.exec(cell)?.[1]?.trim() ?? '';
   const exponent = getCurrencyExponent(currency);
   // Four or more decimals cannot be a thousands group. They come from a spreadsheet's formula.
   if (/^\d+[.,]\d{4,}$/.test(digits))

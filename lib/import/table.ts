@@ -33,7 +33,7 @@ function findHeader(text: string): Header {
       fastMode: false,
     });
     for (const [rowIndex, cells] of data.entries()) {
-      const columns = matchColumns(cells.map((cell) => cell.trim()));
+      const columns = matchColumns(cells.map((cell) => cell.normalize('NFKC').trim()));
       if (columns) return { delimiter, rowIndex, columns };
     }
   }

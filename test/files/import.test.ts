@@ -132,11 +132,18 @@ test.each([
   ['2025-03-17;09:00;10:00;90', 'breakOutsideShift'],
   ['2025-03-17;09:00;17:00;;1.200', 'unreadableRate'],
   ['2025-03-17;09:00;17:00;;-5', 'unreadableRate'],
+  ['2025-03-17;09:00;17:00;;#DIV/0!', 'unreadableRate'],
+  ['2025-03-17;09:00;17:00;;Err:502', 'unreadableRate'],
   ['2025-03-17;09:00;17:00;;10000001', 'rateTooHigh'],
   ['2025-03-17;09:00;17:00;;12;50', 'tooManyCells'],
   ['2027-01-14;08:00;17:00', 'endInFuture'],
 ])('skips the row "%s" as %s', async (row, reason) => {
   expect(await listSkips(`Date;Start;End;Break;Rate\n${row}`)).toEqual([`2 ${reason}`]);
+});
+
+test('reads a header typed with full-width brackets', async () => {
+  const entry = await readRow('2025-03-17;09:00;17:00;1200', 'Date;Start;End;Rate（JPY）');
+  expect(entry).toMatchObject({ rateMinor: 1200, currency: 'JPY' });
 });
 
 test('line numbers count the lines inside a quoted note', async () => {
