@@ -1,5 +1,5 @@
-const { resolve } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { resolve } = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 // The app's source is above this project root, and Fast Refresh sees only watched directories.

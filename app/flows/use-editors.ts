@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useGetOverview, useServices } from '../../hooks/runtime-context';
 import { isReadOnly } from '../../lib/domain/access';
 import type { LocalDay } from '../../lib/domain/calendar';
@@ -16,6 +17,11 @@ export function useEditors(): Editors {
   const getOverview = useGetOverview();
   const { clock } = useServices();
 
+  const openShift = useCallback(
+    (shiftId: string) => navigation.navigate('ShiftEditor', { shiftId }),
+    [navigation],
+  );
+
   function openIfWritable(open: () => void): void {
     if (isReadOnly(getOverview().settings, clock.getNow())) navigation.navigate('Paywall');
     else open();
@@ -27,7 +33,7 @@ export function useEditors(): Editors {
 
   return {
     openNewJob,
-    openShift: (shiftId) => navigation.navigate('ShiftEditor', { shiftId }),
+    openShift,
     openManualShift(day, preferredJobId) {
       const { jobs, today } = getOverview();
       const jobId = preferredJobId ?? (listRecentJobs(jobs)[0] ?? jobs[0])?.id;

@@ -52,7 +52,6 @@ function ListView({
     <ShiftList
       key={jobIds?.join()}
       segments={result.segments}
-
       onOpenShift={openShift}
       onEndReached={result.loadMore}
     />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomRangeSheet } from '../../components/reports/CustomRangeSheet';
 import { JobSelectionSheet } from '../../components/reports/JobSelectionSheet';
@@ -15,7 +15,7 @@ import { useUiStore } from '../../hooks/ui-store';
 import { useOverlay } from '../../hooks/use-overlay';
 import { useReportFilter } from '../../hooks/use-report-filter';
 import { useSegments } from '../../hooks/use-segments';
-import type { DayRange } from '../../lib/domain/calendar';
+import type { DayRange, LocalDay } from '../../lib/domain/calendar';
 import type { RangeSelection } from '../../lib/domain/report-range';
 import { ExportSheet } from '../sheets/ExportSheet';
 import { PendingSegments } from './PendingSegments';
@@ -31,6 +31,10 @@ export function ReportsScreen(): ReactElement {
   const [isChoosingJobs, setIsChoosingJobs] = useState(false);
   const { selection, range, jobIds, selectedJobs, hasPayPeriod } = useReportFilter();
   const result = useSegments({ range, jobIds });
+  const openDay = useCallback(
+    (day: LocalDay) => navigation.navigate('DayShifts', { day, jobIds }),
+    [navigation, jobIds],
+  );
 
   function selectRange(reportRange: RangeSelection): void {
     system.playHaptic('selection');
@@ -54,13 +58,7 @@ export function ReportsScreen(): ReactElement {
   function renderContent(): ReactElement {
     if (result.status !== 'ready') return <PendingSegments result={result} hasSummary />;
     if (result.segments.length > 0) {
-      return (
-        <ReportList
-          segments={result.segments}
-          range={range}
-          onOpenDay={(day) => navigation.navigate('DayShifts', { day, jobIds })}
-        />
-      );
+      return <ReportList segments={result.segments} range={range} onOpenDay={openDay} />;
     }
     return (
       <ScrollContent>

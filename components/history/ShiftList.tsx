@@ -63,7 +63,7 @@ export function ShiftList({
           segment={item.segment}
           job={getJobById(jobs, shift.jobId)}
           timeZone={timeZone}
-          onPress={() => onOpenShift(shift.id)}
+          onOpen={onOpenShift}
         />
       </RowGroupItem>
     );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/runtime-context';
 import type { DaySegment } from '../../lib/domain/day-segments';
@@ -16,10 +16,16 @@ interface ShiftRowProps {
   segment: DaySegment;
   job: Job;
   timeZone: string;
-  onPress(): void;
+  onOpen(shiftId: string): void;
 }
 
-export function ShiftRow({ segment, job, timeZone, onPress }: ShiftRowProps): ReactElement {
+/** Memoized, because the list renders again for each page and each change of focus. */
+export const ShiftRow = memo(function ShiftRow({
+  segment,
+  job,
+  timeZone,
+  onOpen,
+}: ShiftRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { shift, breakMin, workedMin } = segment;
@@ -49,7 +55,7 @@ export function ShiftRow({ segment, job, timeZone, onPress }: ShiftRowProps): Re
     describeDetails(formatDurationInWords),
   ];
   return (
-    <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={onPress}>
+    <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={() => onOpen(shift.id)}>
       <Row gap="md" style={{ paddingHorizontal: space.lg, paddingVertical: space.md - 2 }}>
         <ColorBar color={job.colorHex} />
         <Column grow>
@@ -85,4 +91,4 @@ export function ShiftRow({ segment, job, timeZone, onPress }: ShiftRowProps): Re
       </Row>
     </Touchable>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter, useOverview } from '../../hooks/runtime-context';
 import type { DayRange, LocalDay } from '../../lib/domain/calendar';
@@ -23,7 +23,8 @@ interface ReportListProps {
 
 const CONTENT_STYLE = { paddingHorizontal: space.lg, paddingBottom: space.xxl };
 
-export function ReportList({
+/** Memoized, because the screen renders again on each change of focus. */
+export const ReportList = memo(function ReportList({
   segments,
   range: { startDay, endDay },
   onOpenDay,
@@ -79,4 +80,4 @@ export function ReportList({
       )}
     />
   );
-}
+});

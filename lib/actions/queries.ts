@@ -49,11 +49,11 @@ export async function addOvertimeContext(
   shifts: Shift[],
   loadedFromUtc: number,
 ): Promise<Shift[]> {
-  const firstOvertimeShift = shifts.find((shift) => shift.payRulesSnapshot?.overtime);
-  if (!firstOvertimeShift) return shifts;
+  const overtimeShifts = shifts.filter((shift) => shift.payRulesSnapshot?.overtime);
+  const startUtc = (overtimeShifts[0]?.startUtc ?? Infinity) - OVERTIME_LOOKBACK_MS;
+  if (startUtc >= loadedFromUtc) return shifts;
 
-  const startUtc = firstOvertimeShift.startUtc - OVERTIME_LOOKBACK_MS;
-  const jobIds = [...new Set(shifts.map(({ jobId }) => jobId))];
+  const jobIds = [...new Set(overtimeShifts.map(({ jobId }) => jobId))];
   const loadedIds = new Set(shifts.map(({ id }) => id));
   const earlierShifts = await listCompletedShifts(orm, { startUtc, endUtc: loadedFromUtc }, jobIds);
   return [...earlierShifts.filter(({ id }) => !loadedIds.has(id)), ...shifts].sort(compareByStart);

@@ -87,9 +87,10 @@ export function buildDaySegments(
   time: TimeContext,
 ): DaySegment[] {
   const thresholds = getOvertimeThresholds(shifts, time.now);
+  const rangeStartUtc = getDayStartUtc(range.startDay, time.timeZone);
   const segments: DaySegment[] = [];
   for (const shift of shifts) {
-    if (shift.endUtc === null) continue;
+    if (shift.endUtc === null || shift.endUtc <= rangeStartUtc) continue;
     for (const segment of splitShift(shift, time, thresholds.get(shift.id))) {
       if (containsDay(range, segment.day)) segments.push(segment);
     }

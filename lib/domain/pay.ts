@@ -62,9 +62,10 @@ function calculatePremiumLine(
 ): PayLine {
   const timeZone = shift.timeZoneSnapshot;
   const closingDayOffset = premium.endMin <= premium.startMin ? 1 : 0;
+  const firstDay = getLocalDay(shift.startUtc, timeZone) - closingDayOffset;
   const lastDay = getLocalDay(untilUtc, timeZone);
   let premiumMs = 0;
-  for (let day = getLocalDay(shift.startUtc, timeZone) - 1; day <= lastDay; day++) {
+  for (let day = firstDay; day <= lastDay; day++) {
     if (!premium.weekdays.includes(getWeekday(day))) continue;
     const closesUtc = resolveLocalTime(day + closingDayOffset, premium.endMin, timeZone);
     premiumMs += sumOverlapMs(work, {

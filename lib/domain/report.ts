@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import type { LocalDay } from './calendar';
 import { addSegmentToTotals, type DaySegment, type Totals } from './day-segments';
 import { addToTotals } from './money';
@@ -25,28 +26,24 @@ export interface Report extends Totals {
   byDay: DayTotals[];
 }
 
-function addLines(
-  totals: JobTotals,
-  linesByKey: Map<string, ReportLine>,
-  segment: DaySegment,
-): void {
+function addLines(lines: ReportLine[], segment: DaySegment): void {
   const currency = segment.shift.currencySnapshot;
   for (const { rule, minutes, amountMinor } of segment.lines) {
-    const key = totals.jobId + currency + JSON.stringify(rule);
-    let line = linesByKey.get(key);
-    if (!line) {
-      line = { rule, currency, minutes: 0, amountMinor: 0 };
-      linesByKey.set(key, line);
-      totals.lines.push(line);
+    const total = lines.find(
+      (line) =>
+        line.rule.kind === rule.kind && line.currency === currency && dequal(line.rule, rule),
+    );
+    if (total) {
+      total.minutes += minutes;
+      total.amountMinor += amountMinor;
+    } else {
+      lines.push({ rule, currency, minutes, amountMinor });
     }
-    line.minutes += minutes;
-    line.amountMinor += amountMinor;
   }
 }
 
 function sumByJob(segments: readonly DaySegment[]): JobTotals[] {
   const totalsByJob = new Map<string, JobTotals>();
-  const linesByKey = new Map<string, ReportLine>();
   for (const segment of segments) {
     const { jobId } = segment.shift;
     let totals = totalsByJob.get(jobId);
@@ -55,7 +52,7 @@ function sumByJob(segments: readonly DaySegment[]): JobTotals[] {
       totalsByJob.set(jobId, totals);
     }
     addSegmentToTotals(totals, segment);
-    if (segment.lines.length > 0) addLines(totals, linesByKey, segment);
+    if (segment.lines.length > 0) addLines(totals.lines, segment);
   }
   return [...totalsByJob.values()].sort((first, second) => second.workedMin - first.workedMin);
 }

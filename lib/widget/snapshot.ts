@@ -1,6 +1,5 @@
 import { createLink } from '../actions/app-request';
 import { getAccess } from '../domain/access';
-
 import { getJobById } from '../domain/job';
 import {
   findReachedLimit,
