@@ -163,6 +163,7 @@ export const SCREEN_STATES: Record<string, Setup> = {
     createSetup('tenYears', 'Reports', 'Custom'),
     (app) => app.pick('From', '2017-01-01'),
     pressControls('Show report'),
+    (app) => app.getText('Tap a bar to read it').waitFor(),
   ),
   'reports-pay-period': createSetup('nightNurse', 'Reports', 'Pay period'),
   'reports-custom-range': openMixedWork('Reports', 'Custom'),

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useFormatter } from '../../hooks/runtime-context';
 import type { DaySegment } from '../../lib/domain/day-segments';
 import type { Job } from '../../lib/domain/job';
@@ -28,6 +29,7 @@ export const ShiftRow = memo(function ShiftRow({
 }: ShiftRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const { shift, breakMin, workedMin } = segment;
   const continuesNextDay =
     segment.endUtc !== shift.endUtc && segment.endUtc === getDayStartUtc(segment.day + 1, timeZone);
@@ -69,7 +71,7 @@ export const ShiftRow = memo(function ShiftRow({
               color="textSecondary"
               isNumeric
               numberOfLines={2}
-              style={{ flexGrow: 1, flexBasis: 120 }}
+              style={{ flexGrow: 1, flexBasis: 120 * fontScale }}
             >
               {describeDetails(formatDuration)}
               {state && ' · '}

@@ -17,7 +17,7 @@ export function Figure({ label, isOnHero, isTrailing, children }: FigureProps): 
     <Column
       accessible
       gap="xxs"
-      style={{ flexShrink: 1, alignItems: isTrailing ? 'flex-end' : 'flex-start' }}
+      style={{ flexGrow: 1, flexShrink: 1, alignItems: isTrailing ? 'flex-end' : 'flex-start' }}
     >
       <Text
         variant="eyebrow"

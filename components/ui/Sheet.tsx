@@ -1,8 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { radius, space } from '../../lib/theme/tokens';
 import { createStyles, useColors } from '../../lib/theme/use-colors';
@@ -33,50 +31,36 @@ export function SheetFrame<Answer>({
   const sheetRef = useRef<ActionSheetRef>(null);
   const [isDismissed, setIsDismissed] = useState(false);
   const isClosing = isDismissed || answer !== undefined;
-  const dismiss = (): void => setIsDismissed(true);
 
   useEffect(() => (isClosing ? sheetRef.current?.hide() : sheetRef.current?.show()), [isClosing]);
 
-  // The library's own modal takes no accessible name, so this one replaces it. On Android a modal is
-  // a separate window, which needs its own gesture root.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismiss}
+    <ActionSheet
+      ref={sheetRef}
+      accessibilityLabel={title}
+      gestureEnabled
+      animated={!useReducedMotion()}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={1}
+      backdropProps={{ accessible: false, tabIndex: -1, importantForAccessibility: 'no' }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      onClose={() => onClose(answer ?? null)}
     >
-      <GestureHandlerRootView>
-        <ActionSheet
-          ref={sheetRef}
-          isModal={false}
-          closeOnPressBack={false}
-          gestureEnabled
-          animated={!useReducedMotion()}
-          overlayColor={colors.scrim}
-          defaultOverlayOpacity={1}
-          backdropProps={{ accessible: false, tabIndex: -1, importantForAccessibility: 'no' }}
-          containerStyle={styles.sheet}
-          indicatorStyle={styles.indicator}
-          onClose={() => onClose(answer ?? null)}
-        >
-          <Row style={styles.header}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <IconButton
-              icon={XIcon}
-              variant="plain"
-              color="textSecondary"
-              label={t('common.close')}
-              onPress={dismiss}
-            />
-          </Row>
-          {children}
-        </ActionSheet>
-      </GestureHandlerRootView>
-    </Modal>
+      <Row style={styles.header}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <IconButton
+          icon={XIcon}
+          variant="plain"
+          color="textSecondary"
+          label={t('common.close')}
+          onPress={() => setIsDismissed(true)}
+        />
+      </Row>
+      {children}
+    </ActionSheet>
   );
 }
 

@@ -54,8 +54,10 @@ export async function addOvertimeContext(
   if (startUtc >= loadedFromUtc) return shifts;
 
   const jobIds = [...new Set(overtimeShifts.map(({ jobId }) => jobId))];
-  const loadedIds = new Set(shifts.map(({ id }) => id));
   const earlierShifts = await listCompletedShifts(orm, { startUtc, endUtc: loadedFromUtc }, jobIds);
+  const loadedIds = new Set(
+    shifts.filter((shift) => shift.startUtc <= loadedFromUtc).map(({ id }) => id),
+  );
   return [...earlierShifts.filter(({ id }) => !loadedIds.has(id)), ...shifts].sort(compareByStart);
 }
 

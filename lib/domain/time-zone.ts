@@ -6,8 +6,15 @@ import { DAY_MS, MINUTE_MS, type Interval } from './time';
 // an IANA zone name. A "wall clock" value is a local date and time encoded as if it were UTC.
 
 const WEEK_MS = 7 * DAY_MS;
-/** A week's offset, or null for a week in which it changes. */
-const weeklyOffsetsByZone = new Map<string, Map<number, number | null>>();
+
+interface WeekOffsets {
+  beforeMs: number;
+  afterMs: number;
+  /** The first instant at `afterMs`. */
+  changeUtc: number;
+}
+
+const weekOffsetsByZone = new Map<string, Map<number, WeekOffsets>>();
 
 function readOffsetMs(instant: number, timeZone: string): number {
   const offsetMin = tzOffset(timeZone, new Date(instant));
@@ -17,25 +24,34 @@ function readOffsetMs(instant: number, timeZone: string): number {
   return Math.round(offsetMin * MINUTE_MS);
 }
 
-/**
- * `Intl` lookups are slow on Hermes. A zone does not change its offset and change it back within a
- * week, so only a week whose bounds differ needs a lookup per instant.
- */
+/** A zone changes its offset at most once in a week, so a binary search finds the change. */
+function readWeekOffsets(weekStartUtc: number, timeZone: string): WeekOffsets {
+  let beforeUtc = weekStartUtc;
+  let changeUtc = weekStartUtc + WEEK_MS;
+  const beforeMs = readOffsetMs(beforeUtc, timeZone);
+  const afterMs = readOffsetMs(changeUtc, timeZone);
+  while (beforeMs !== afterMs && changeUtc - beforeUtc > 1) {
+    const middleUtc = Math.floor((beforeUtc + changeUtc) / 2);
+    if (readOffsetMs(middleUtc, timeZone) === beforeMs) beforeUtc = middleUtc;
+    else changeUtc = middleUtc;
+  }
+  return { beforeMs, afterMs, changeUtc };
+}
+
+/** Cached by week, because `Intl` lookups are slow on Hermes. */
 function getOffsetMs(instant: number, timeZone: string): number {
-  let weeklyOffsets = weeklyOffsetsByZone.get(timeZone);
-  if (!weeklyOffsets) {
-    weeklyOffsets = new Map();
-    weeklyOffsetsByZone.set(timeZone, weeklyOffsets);
+  let offsetsByWeek = weekOffsetsByZone.get(timeZone);
+  if (!offsetsByWeek) {
+    offsetsByWeek = new Map();
+    weekOffsetsByZone.set(timeZone, offsetsByWeek);
   }
   const weekIndex = Math.floor(instant / WEEK_MS);
-  let offsetMs = weeklyOffsets.get(weekIndex);
-  if (offsetMs === undefined) {
-    const startOffsetMs = readOffsetMs(weekIndex * WEEK_MS, timeZone);
-    offsetMs =
-      startOffsetMs === readOffsetMs((weekIndex + 1) * WEEK_MS, timeZone) ? startOffsetMs : null;
-    weeklyOffsets.set(weekIndex, offsetMs);
+  let offsets = offsetsByWeek.get(weekIndex);
+  if (!offsets) {
+    offsets = readWeekOffsets(weekIndex * WEEK_MS, timeZone);
+    offsetsByWeek.set(weekIndex, offsets);
   }
-  return offsetMs ?? readOffsetMs(instant, timeZone);
+  return instant < offsets.changeUtc ? offsets.beforeMs : offsets.afterMs;
 }
 
 /** Returns minutes east of UTC. */

@@ -23,15 +23,12 @@ export function getDurationMs(interval: Interval): number {
   return interval.endUtc - interval.startUtc;
 }
 
-function getOverlapMs(first: Interval, second: Interval): number {
-  const overlapMs =
-    Math.min(first.endUtc, second.endUtc) - Math.max(first.startUtc, second.startUtc);
-  return Math.max(0, overlapMs);
-}
-
 export function sumOverlapMs(intervals: readonly Interval[], bounds: Interval): number {
   let totalMs = 0;
-  for (const interval of intervals) totalMs += getOverlapMs(interval, bounds);
+  for (const { startUtc, endUtc } of intervals) {
+    const overlapMs = Math.min(endUtc, bounds.endUtc) - Math.max(startUtc, bounds.startUtc);
+    if (overlapMs > 0) totalMs += overlapMs;
+  }
   return totalMs;
 }
 
