@@ -28,7 +28,8 @@ export function useEditors(): Editors {
   }
 
   function openNewJob(): void {
-    openIfWritable(() => navigation.navigate('JobEditor', {}));
+    // A link can arrive while a job is being edited. A second editor would replace its pay draft.
+    openIfWritable(() => navigation.navigate('JobEditor', {}, { pop: true }));
   }
 
   return {

@@ -32,6 +32,14 @@ test('the link that launched the app opens its page', async () => {
   expect(screen.getByText('Keep every hour counted')).toBeOnTheScreen();
 });
 
+test('a new-job link keeps the pay rules of the job being edited', async () => {
+  await renderApp(phone);
+  for (const name of ['Jobs', 'Cafe', 'Pay rules', 'Rounding', 'Done']) await press(name);
+  await openLink('hourwick://new-job');
+  await press('Save');
+  expect(phone.overview.jobs.find(({ name }) => name === 'Cafe').payRules.rounding).not.toBeNull();
+});
+
 test('a shortcut with an unknown job asks "Which job?" once the UI mounts', async () => {
   await phone.sendCommand('start::Bakery', 'shortcut');
   await renderApp(phone);
