@@ -20,6 +20,7 @@ export function calculateEarningsShare(
   rateMinor: number,
   basisPoints: number,
 ): number {
+  if (minutes === 0) return 0;
   const divisor = BigInt(60 * FULL_BASIS_POINTS);
   const product = BigInt(minutes) * BigInt(rateMinor) * BigInt(basisPoints);
   return Number((product + divisor / BigInt(2)) / divisor);

@@ -68,6 +68,7 @@ function calculatePremiumLine(
   for (let day = firstDay; day <= lastDay; day++) {
     if (!premium.weekdays.includes(getWeekday(day))) continue;
     const closesUtc = resolveLocalTime(day + closingDayOffset, premium.endMin, timeZone);
+    if (closesUtc <= shift.startUtc) continue;
     premiumMs += sumOverlapMs(work, {
       startUtc: resolveLocalTime(day, premium.startMin, timeZone),
       endUtc: Math.min(closesUtc, untilUtc),
@@ -108,9 +109,12 @@ function calculateExtraLines(
 
   if (rules.rounding && shift.endUtc !== null) {
     // Time is added at the end of the shift, and removed from the end backwards.
-    const shiftWorkedMin = roundToMinutes(getWorkedMs(shift, shift.endUtc));
+    const isWholeShift = untilUtc >= shift.endUtc;
+    const shiftWorkedMin = isWholeShift
+      ? workedMin
+      : roundToMinutes(getWorkedMs(shift, shift.endUtc));
     const shiftPaidMin = roundPaidMinutes(shiftWorkedMin, rules.rounding);
-    const paidMin = untilUtc >= shift.endUtc ? shiftPaidMin : Math.min(workedMin, shiftPaidMin);
+    const paidMin = isWholeShift ? shiftPaidMin : Math.min(workedMin, shiftPaidMin);
     const amountMinor =
       calculateEarnings(paidMin, rateMinor) - calculateEarnings(workedMin, rateMinor);
     lines.push({ rule: { kind: 'rounding' }, minutes: paidMin - workedMin, amountMinor });
