@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { test, type PreviewApp } from '../support/preview-app';
 
-// Three people each use the app for a month. Every expected figure is worked out by hand.
+// Each journey spans a month. A comment gives the arithmetic behind its expected pay.
 test.setTimeout(480_000);
 
 /** The clock keeps running between steps, and the seconds that add up stay below half a minute. */
@@ -115,6 +115,7 @@ test('a freelancer with three currencies flies mid-shift and bills one client', 
   await app.press('Close');
   await app.setTime('2027-02-26T18:00-05:00');
   await app.press('Manual shift', 'Save', 'Reports');
+  // Berlin: 3:30 at 80.00. Osaka: 1:50 at 12,000. Boston: 7 h + 8 h at 95.50.
   await expectReport(app, '20:20', '€280.00', 'JP¥22,000', 'US$1,432.50');
 
   await app.press('Export', /^Berlin client$/, /^Osaka client$/, 'CSV');
